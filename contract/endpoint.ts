@@ -14,6 +14,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The body may be as large as `LIMITS.fileBytes`. */
+  takesFile?: true;
   /** Left out where the answer is 204. */
   reply?: z.ZodType;
 }
