@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod's modules use `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-inline-environment-variables',
+      { include: ['CHALKWEEK_SERVER_URL'] },
+    ],
+    'react-native-worklets/plugin',
+  ],
+};
