@@ -1,1 +1,28 @@
-export const fields = {} as const;
+export const fields = {
+  required: 'This is required.',
+  invalid: 'This is not valid.',
+  type: {
+    text: 'Must be text.',
+    number: 'Must be a number.',
+    wholeNumber: 'Must be a whole number.',
+    boolean: 'Must be true or false.',
+    list: 'Must be a list.',
+    object: 'Must be an object with named fields.',
+  },
+  atLeast: 'Must be at least {{limit}}.',
+  atMost: 'Must be at most {{limit}}.',
+  above: 'Must be more than {{limit}}.',
+  below: 'Must be less than {{limit}}.',
+  tooShort: 'Use at least {{limit}} characters.',
+  tooLong: 'Use at most {{limit}} characters.',
+  tooFew: 'Choose at least {{limit}}.',
+  tooMany: 'There can be at most {{limit}}.',
+  oneOf: 'Must be {{values}}.',
+  format: {
+    email: 'Enter an e-mail address, such as name@school.org.',
+    time: 'Enter a time as HH:MM, such as 08:30.',
+    date: 'Enter a date as YYYY-MM-DD.',
+    colour: 'Enter a colour as #RRGGBB, such as #4F46E5.',
+    plainText: 'Remove the characters that cannot be printed.',
+  },
+} as const;

@@ -1,1 +1,86 @@
-export const rules = {} as const;
+export const rules = {
+  weekdays: [
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
+    'Saturday',
+    'Sunday',
+  ],
+  list: {
+    separator: ', ',
+    and: '{{rest}} and {{last}}',
+    or: '{{rest}} or {{last}}',
+    more: '{{number}} more',
+  },
+  course: '{{class}} {{subject}}',
+  slot: '{{day}} {{label}}',
+  time: '{{day}}, {{label}}, {{start}}–{{end}}',
+  lostTime: '{{day}}, slot {{number}}',
+  removed: {
+    teacher: 'a removed teacher',
+    room: 'a removed room',
+    class: 'a removed class',
+    subject: 'a removed subject',
+    requirement: 'a removed lesson',
+  },
+  teacherClash: '{{teacher}} already teaches {{lesson}} on {{time}}',
+  classClash: '{{class}} already has {{subject}} on {{time}}',
+  roomClash: '{{room}} is already in use for {{lesson}} on {{time}}',
+  unavailable: '{{name}} is unavailable on {{time}}',
+  requirementUnavailable: '{{lesson}} cannot be taught on {{time}}',
+  inBreak: '{{lesson}} cannot be in a break: {{time}}',
+  inActivity: '{{lesson}} is not fixed to this activity slot: {{time}}',
+  inLostSlot: '{{lesson}} is in a period that no longer exists: {{time}}',
+  periodsPerWeek_one: '{{lesson}} needs 1 period a week, but has {{actual}}',
+  periodsPerWeek_other:
+    '{{lesson}} needs {{count}} periods a week, but has {{actual}}',
+  maxPerDay:
+    '{{lesson}} has {{actual}} periods on {{day}}, but may have only {{limit}} a day',
+  fixedSlot: '{{lesson}} is fixed to {{time}}',
+  doubleNotAllowed:
+    '{{lesson}} may not have two periods in a row, as it has on {{day}}',
+  doublesMissing_one: '{{lesson}} needs a double period, but has none',
+  doublesMissing_other:
+    '{{lesson}} needs {{count}} double periods, but has {{actual}}',
+  notTheTeacher: '{{lesson}} is taught by {{expected}}, not {{teacher}}',
+  notTheSubject: '{{lesson}} has {{teacher}}, who does not teach {{subject}}',
+  oneTeacher: '{{lesson}} needs one teacher all week, but has {{teachers}}',
+  wrongRoom: '{{lesson}} on {{time}} must be in {{rooms}}',
+  needsNoRoom: '{{lesson}} on {{time}} has a room, but is set up without one',
+  blockApart: '{{lessons}} run together, so they need the same periods',
+  teacherWeekLoad_one:
+    '{{teacher}} has 1 period, but may teach only {{limit}} a week',
+  teacherWeekLoad_other:
+    '{{teacher}} has {{count}} periods, but may teach only {{limit}} a week',
+  teacherDayLoad:
+    '{{teacher}} has {{actual}} periods on {{day}}, but may teach only {{limit}} a day',
+  teacherDays:
+    '{{teacher}} teaches on {{actual}} days, but works only {{limit}} a week',
+  teacherConsecutive:
+    '{{teacher}} has {{actual}} periods in a row on {{day}}, but may have only {{limit}}',
+  unknownRequirement: 'The lesson on {{time}} is no longer in the curriculum',
+  unknownTeacher: 'The teacher of {{lesson}} has been removed',
+  unknownRoom: 'The room of {{lesson}} on {{time}} has been removed',
+  score: {
+    classGaps_zero: 'No gaps in classes’ days',
+    classGaps_one: '1 gap in a class’s day',
+    classGaps_other: '{{count}} gaps in classes’ days',
+    missedDays_zero: 'Every subject is spread over the week',
+    missedDays_one: '1 lesson that could be on a day of its own',
+    missedDays_other: '{{count}} lessons that could be on a day of their own',
+    unevenDays_zero: 'Classes’ days are even in length',
+    unevenDays_one: '1 period that makes a class’s days uneven',
+    unevenDays_other: '{{count}} periods that make classes’ days uneven',
+    longDays_zero: 'No overlong days for teachers',
+    longDays_one: '1 period that makes a teacher’s day overlong',
+    longDays_other: '{{count}} periods that make teachers’ days overlong',
+    closePairs_zero: 'No twice-weekly subject on neighbouring days',
+    closePairs_one: '1 twice-weekly subject on neighbouring days',
+    closePairs_other: '{{count}} twice-weekly subjects on neighbouring days',
+    teacherGaps_zero: 'No gaps in teachers’ days',
+    teacherGaps_one: '1 gap in a teacher’s day',
+    teacherGaps_other: '{{count}} gaps in teachers’ days',
+  },
+} as const;

@@ -1,1 +1,45 @@
-export const schoolFile = {} as const;
+export const schoolFile = {
+  notASchool: 'This is not a school file.',
+  located: '{{place}}: {{message}}',
+  row: '{{table}}, row {{number}}',
+  namedRow: '{{table}}, row {{number}} (“{{name}}”)',
+  rowField: '{{row}}, {{field}}',
+  tables: {
+    templates: 'Templates',
+    dayAssignments: 'Day assignments',
+    subjects: 'Subjects',
+    rooms: 'Rooms',
+    classes: 'Classes',
+    teachers: 'Teachers',
+    requirements: 'Requirements',
+  },
+  unknown: {
+    templates: 'There is no template with the id “{{id}}”.',
+    subjects: 'There is no subject with the id “{{id}}”.',
+    rooms: 'There is no room with the id “{{id}}”.',
+    classes: 'There is no class with the id “{{id}}”.',
+    teachers: 'There is no teacher with the id “{{id}}”.',
+  },
+  duplicateId: 'An earlier row already has the id “{{id}}”.',
+  listedTwice: 'This is listed twice.',
+  timezone: 'Enter a time zone by its name, such as Europe/London.',
+  dayWithoutSlots: '{{day}} has no periods.',
+  slotOutOfRange: '{{day}} has slots 0 to {{last}} only.',
+  slotIndex: 'Must be {{position}}, the slot’s position in its template.',
+  endsBeforeStart: '{{label}} must end after it starts.',
+  overlap: '{{label}} starts before {{previous}} ends at {{end}}.',
+  tooFewLinks: 'A combination links two or more classes.',
+  linksWithoutCombination: 'Only a combination can link classes.',
+  linksCombination: '{{name}} is a combination. Link its classes instead.',
+  combinationUnavailable:
+    'A combination has no unavailable times of its own. Set them on its classes.',
+  doublesNotAllowed: 'Allow double periods, or ask for none.',
+  doubleNeedsTwoADay: 'A double period needs at least 2 periods a day.',
+  tooManyDoubles_one: '1 double needs at least 2 periods a week.',
+  tooManyDoubles_other:
+    '{{count}} doubles need at least {{periods}} periods a week.',
+  blockDisagrees:
+    'Must be the same as in “{{other}}”, because the two run together.',
+  tooManyLessons:
+    'They add up to {{total}} periods a week. A school can have at most {{limit}}.',
+} as const;
