@@ -1,0 +1,15 @@
+import type { School } from '@chalkweek/contract/school';
+import type { Lesson } from '@chalkweek/contract/timetable';
+import type { GenerateOptions, Outcome } from '@chalkweek/engine/generate';
+
+export interface ThreadTask extends Omit<GenerateOptions, 'seconds'> {
+  school: School;
+  /** A `Date.now()` value, so that starting the thread counts against the budget. */
+  endsAt: number;
+  reportsProgress: boolean;
+  /** Shared memory, since a searching thread reads no messages. Set to 1 to stop it. */
+  stop: Int32Array;
+}
+
+export type ThreadMessage =
+  { type: 'timetable'; lessons: Lesson[] } | { type: 'done'; outcome: Outcome };
