@@ -72,6 +72,11 @@ export class Ledger {
         unique(course.map(post => post.unit)),
       ),
     );
+    // An empty day can cost something too.
+    for (let cell = 0; cell < cells; cell++) {
+      this.costs[cell] = this.costOf(cell);
+      this.penalty += this.costs[cell];
+    }
     for (const meeting of meetings)
       this.flip(meeting, board.starts[meeting.index]);
     this.price();
