@@ -1,0 +1,61 @@
+import { installFieldErrors } from '@chalkweek/contract/fieldErrors';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { FEATURES } from './features';
+import { handleError } from './http/errorHandler';
+import { notFound } from './http/refusal';
+import { compileSerializer, compileValidator } from './http/validation';
+import type { Services } from './services';
+import { usesHttps } from './settings';
+
+async function serveApi(api: FastifyInstance) {
+  await api.register(cookie);
+  await api.register(etag, { weak: true });
+  await api.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Chalkweek', version: '1' },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+  });
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'private, no-cache');
+  });
+  api.setNotFoundHandler(async () => {
+    throw notFound();
+  });
+  for (const addRoutes of FEATURES) await addRoutes(api);
+}
+
+export function buildApp(services: Services): FastifyInstance {
+  installFieldErrors();
+  const { settings } = services;
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const app = fastify({
+    loggerInstance,
+    trustProxy: settings.trustedProxies,
+    requestTimeout: 120_000,
+    frameworkErrors: handleError,
+  });
+  app.decorate('services', services);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
+  app.setErrorHandler(handleError);
+
+  app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: { upgradeInsecureRequests: usesHttps(settings) ? [] : null },
+    },
+  });
+  app.register(compress, { globalDecompression: false });
+  app.register(serveApi, { prefix: '/api' });
+  return app;
+}

@@ -1,0 +1,35 @@
+import { cp, rm, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { build } from 'esbuild';
+import manifest from './package.json';
+
+const dist = resolve(process.argv[2] ?? 'dist');
+const outdir = join(dist, 'server');
+const migrations = join(dist, 'migrations');
+
+for (const folder of [outdir, migrations]) {
+  await rm(folder, { recursive: true, force: true });
+}
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: {
+    api: 'entries/api.ts',
+    worker: 'entries/worker.ts',
+    thread: 'search/serve.ts',
+  },
+  outdir,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The workspaces are TypeScript source, so they alone must be bundled.
+  external: Object.keys(manifest.dependencies).filter(
+    name => !name.startsWith('@chalkweek/'),
+  ),
+});
+await writeFile(join(outdir, 'package.json'), '{ "type": "module" }\n');
+await cp(join(import.meta.dirname, 'migrations'), migrations, {
+  recursive: true,
+});

@@ -1,0 +1,14 @@
+import moment from 'moment-timezone';
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+/** The date at the school, as YYYY-MM-DD, whatever the server's zone. */
+export const schoolToday = (clock: Clock, school: { timezone: string }) =>
+  moment.tz(clock.now(), school.timezone).format('YYYY-MM-DD');
+
+export const minutesFromNow = (clock: Clock, minutes: number) =>
+  moment(clock.now()).add(minutes, 'minutes').toISOString();

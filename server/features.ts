@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/routes';
+import { coverRoutes } from './cover/routes';
+import { generationRoutes } from './generation/routes';
+import { serviceRoutes } from './http/routes';
+import { notificationRoutes } from './notifications/routes';
+import { organisationRoutes } from './organisations/routes';
+import { schoolFileRoutes } from './schoolFile/routes';
+import { sessionRoutes } from './sessions/routes';
+import { setupRoutes } from './setup/routes';
+import { versionRoutes } from './versions/routes';
+
+export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
+  serviceRoutes,
+  sessionRoutes,
+  accountRoutes,
+  organisationRoutes,
+  setupRoutes,
+  schoolFileRoutes,
+  generationRoutes,
+  versionRoutes,
+  coverRoutes,
+  notificationRoutes,
+];

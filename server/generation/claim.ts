@@ -1,0 +1,35 @@
+import { lessonSchema } from '@chalkweek/contract/timetable';
+import { lockSchool } from '../organisations/lockSchool';
+import type { Services } from '../services';
+import { loadSchool } from '../setup/loadSchool';
+import { loadLessons } from '../versions/lessons';
+import { endJob, readJob, updateJob, withJob } from './jobs';
+
+export type Claim = NonNullable<Awaited<ReturnType<typeof claimJob>>>;
+
+/** Marks a queued job as running, and reads what its search starts from. */
+export async function claimJob({ db, clock }: Services, jobId: string) {
+  return withJob(db, await readJob(db, jobId), async (tx, job) => {
+    if (job.status !== 'queued') return null;
+    const { schoolId, mode, fromVersionId } = job;
+    let start;
+    if (mode !== 'fresh') {
+      // The version to start from has been deleted.
+      if (!fromVersionId)
+        return endJob(tx, job, { status: 'cancelled' }).then(() => null);
+      const stored = await loadLessons(tx, fromVersionId);
+      start = {
+        mode,
+        lessons: stored.map(lesson => lessonSchema.parse(lesson)),
+      };
+    }
+    const { setupRevision } = await lockSchool(tx, schoolId);
+    await updateJob(tx, job, {
+      status: 'running',
+      progress: 1,
+      setupRevision,
+      startedAt: clock.now().toISOString(),
+    });
+    return { job, start, school: await loadSchool(tx, schoolId) };
+  });
+}

@@ -1,0 +1,35 @@
+import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { owningUser } from '../accounts/tables';
+import { createdAt, randomId } from '../db/columns';
+import { owningSchool } from '../organisations/tables';
+import { owningSignIn } from '../sessions/tables';
+
+export const notificationType = pgEnum('notification_type', [
+  'substitution',
+  'publish',
+  'leave',
+  'invite',
+]);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: randomId(),
+    userId: owningUser(),
+    schoolId: owningSchool(),
+    type: notificationType().notNull(),
+    refId: text().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    read: boolean().notNull().default(false),
+    createdAt: createdAt(),
+  },
+  table => [index().on(table.userId, table.createdAt)],
+);
+
+/** A device's token goes with its sign-in, so the next user gets nobody else's news. */
+export const pushTokens = pgTable(
+  'push_tokens',
+  { token: text().primaryKey(), signInId: owningSignIn() },
+  table => [index().on(table.signInId)],
+);

@@ -1,0 +1,27 @@
+import {
+  exportSchoolFile,
+  importSchoolFile,
+} from '@chalkweek/contract/api/schoolFile';
+import { t } from '@chalkweek/contract/words';
+import type { FastifyInstance } from 'fastify';
+import { conflict } from '../http/refusal';
+import { route } from '../http/route';
+import { changeSetup } from '../setup/changeSetup';
+import { countSetup } from '../setup/counts';
+import { loadSchool, SETUP_LISTS } from '../setup/loadSchool';
+
+export function schoolFileRoutes(app: FastifyInstance) {
+  route(app, exportSchoolFile, ({ db, school }) => loadSchool(db, school.id));
+
+  route(app, importSchoolFile, async ({ db, school, body }) => {
+    const imported = await db.transaction(tx =>
+      changeSetup(tx, school.id, current => {
+        if (SETUP_LISTS.some(list => current[list].length > 0)) {
+          throw conflict(t('server.schoolNotEmpty'));
+        }
+        return body;
+      }),
+    );
+    return countSetup(imported);
+  });
+}

@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { School } from '@chalkweek/contract/school';
+import { parseSchoolFile } from '@chalkweek/contract/schoolFile';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Transaction } from '../db/database';
+import { insertMany } from '../db/insertMany';
+import { invalid } from '../http/refusal';
+import { lockSchool } from '../organisations/lockSchool';
+import { schools } from '../organisations/tables';
+import {
+  loadSchool,
+  SETUP_LISTS,
+  SETUP_TABLES,
+  type SetupList,
+} from './loadSchool';
+
+type Row = School[SetupList][number];
+
+/**
+ * The one way to write a set-up. Under the school's lock, `change` is given
+ * a copy of today's school and returns the next, which must pass as a school file.
+ * Only the rows that differ are written, and the revision rises if any do.
+ */
+export async function changeSetup(
+  tx: Transaction,
+  schoolId: string,
+  change: (school: School, revision: number) => unknown,
+): Promise<School> {
+  const { setupRevision } = await lockSchool(tx, schoolId);
+  const before = await loadSchool(tx, schoolId);
+  const after = checkedSchool(
+    await change(structuredClone(before), setupRevision),
+  );
+  if (isDeepStrictEqual(before, after)) return after;
+
+  for (const list of SETUP_LISTS) {
+    await saveChangedRows(tx, schoolId, list, before[list], after[list]);
+  }
+  for (const list of SETUP_LISTS.toReversed()) {
+    await deleteDroppedRows(tx, schoolId, list, before[list], after[list]);
+  }
+  const { timezone, weekDays } = after;
+  await tx
+    .update(schools)
+    .set({ timezone, weekDays, setupRevision: setupRevision + 1 })
+    .where(eq(schools.id, schoolId));
+  // The organisation names its schools; a file does not.
+  return { ...after, name: before.name };
+}
+
+function checkedSchool(data: unknown): School {
+  const parsed = parseSchoolFile(data);
+  // Through JSON, a field set to undefined compares equal to one left out.
+  if (parsed.ok) return JSON.parse(JSON.stringify(parsed.school));
+  const fields = parsed.problems.map(({ path, message }) => [
+    path.replace(/\[(\d+)\]/g, '.$1'),
+    message,
+  ]);
+  throw invalid(parsed.problems[0].message, Object.fromEntries(fields));
+}
+
+const keyOf = (row: Row) => ('id' in row ? row.id : row.weekday);
+
+function saveChangedRows(
+  tx: Transaction,
+  schoolId: string,
+  list: SetupList,
+  before: Row[],
+  after: Row[],
+) {
+  const table = SETUP_TABLES[list];
+  const stored = new Map(before.map(row => [keyOf(row), row]));
+  const changed = after
+    .filter(row => !isDeepStrictEqual(row, stored.get(keyOf(row))))
+    .map(row => ({ ...row, schoolId }));
+  return insertMany(tx, table, changed, [
+    'schoolId',
+    'id' in table ? 'id' : 'weekday',
+  ]);
+}
+
+async function deleteDroppedRows(
+  tx: Transaction,
+  schoolId: string,
+  list: SetupList,
+  before: Row[],
+  after: Row[],
+) {
+  const kept = new Set(after.map(keyOf));
+  const dropped = before.map(keyOf).filter(key => !kept.has(key));
+  if (dropped.length === 0) return;
+  const table = SETUP_TABLES[list];
+  const key: AnyPgColumn = 'id' in table ? table.id : table.weekday;
+  await tx
+    .delete(table)
+    .where(and(eq(table.schoolId, schoolId), inArray(key, dropped)));
+}
