@@ -10,8 +10,13 @@ import { FEATURES } from './features';
 import { handleError } from './http/errorHandler';
 import { notFound } from './http/refusal';
 import { compileSerializer, compileValidator } from './http/validation';
+import { serveWebApp } from './http/web';
 import type { Services } from './services';
 import { usesHttps } from './settings';
+
+async function refuseUnknownPath() {
+  throw notFound();
+}
 
 async function serveApi(api: FastifyInstance) {
   await api.register(cookie);
@@ -29,13 +34,15 @@ async function serveApi(api: FastifyInstance) {
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'private, no-cache');
   });
-  api.setNotFoundHandler(async () => {
-    throw notFound();
-  });
+  api.setNotFoundHandler(refuseUnknownPath);
   for (const addRoutes of FEATURES) await addRoutes(api);
 }
 
-export function buildApp(services: Services): FastifyInstance {
+/** The API and, given its folder, the built web app. */
+export function buildApp(
+  services: Services,
+  webRoot?: string,
+): FastifyInstance {
   installFieldErrors();
   const { settings } = services;
   const loggerInstance: FastifyBaseLogger = services.log;
@@ -57,5 +64,7 @@ export function buildApp(services: Services): FastifyInstance {
   });
   app.register(compress, { globalDecompression: false });
   app.register(serveApi, { prefix: '/api' });
+  if (webRoot) serveWebApp(app, webRoot);
+  else app.setNotFoundHandler(refuseUnknownPath);
   return app;
 }

@@ -19,7 +19,7 @@ export async function serveWithVite(
     clearScreen: false,
     server: {
       middlewareMode: true,
-      hmr: { server },
+      ws: { server },
       allowedHosts: [new URL(publicUrl).hostname],
     },
   });

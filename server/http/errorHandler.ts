@@ -8,7 +8,7 @@ import { conflict, invalid, Refusal } from './refusal';
 // Classes of PostgreSQL's error codes.
 const BAD_VALUE = /^22/;
 const BROKEN_KEY = /^23(503|505)/;
-const NOT_SERVING = /^(08|53|57)/;
+const NOT_SERVING = /^(08|53|55|57)/;
 
 const unavailable = () => new Refusal(503, { reason: t('server.unavailable') });
 

@@ -4,9 +4,9 @@ import type { FastifyInstance } from 'fastify';
 import { notFound } from './refusal';
 
 /** Serves the built web app. Any page's address gets the app, which routes it. */
-export async function serveWebApp(app: FastifyInstance, root: string) {
+export function serveWebApp(app: FastifyInstance, root: string) {
   const hashedFiles = join(root, 'assets', sep);
-  await app.register(fastifyStatic, {
+  app.register(fastifyStatic, {
     root,
     cacheControl: false,
     setHeaders(response, path) {

@@ -12,7 +12,10 @@ import { startSmtpCatcher } from './smtpCatcher';
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 
 /** The real app on a throwaway database, with a clock to set and its mail caught. */
-export async function createTestServer(handedIn: Partial<Services> = {}) {
+export async function createTestServer(
+  handedIn: Partial<Services> = {},
+  webRoot?: string,
+) {
   const database = await createTestDatabase();
   const smtp = await startSmtpCatcher();
   const clock = testClock();
@@ -25,7 +28,7 @@ export async function createTestServer(handedIn: Partial<Services> = {}) {
     GENERATION_THREADS: '1',
   };
   const services = { ...realServices(readSettings(env)), clock, ...handedIn };
-  const app = buildApp(services);
+  const app = buildApp(services, webRoot);
 
   const routes: { name: string; endpoint?: Endpoint }[] = [];
   app.addHook('onRoute', ({ method, url, config }) => {

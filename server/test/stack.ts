@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import { serveWebApp } from '../http/web';
 import { startWorker } from '../worker';
 import { createTestServer } from './server';
 
@@ -9,8 +8,7 @@ export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 /** A test server with a worker, serving the built web app at `url` on a free port. */
 export async function startStack({ webRoot = BUILT_WEB_APP } = {}) {
-  const server = await createTestServer();
-  await serveWebApp(server.app, webRoot);
+  const server = await createTestServer({}, webRoot);
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
   server.services.settings.publicUrl = url;
   const worker = await startWorker(server.services);
