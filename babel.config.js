@@ -9,4 +9,6 @@ module.exports = {
     ],
     'react-native-worklets/plugin',
   ],
+  // Metro handles the `import()` of a lazy screen, and Jest cannot.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

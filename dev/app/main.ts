@@ -1,0 +1,4 @@
+import { createServices } from '../../src/api/createServices';
+import { mountApp } from '../../web/mountApp';
+
+mountApp(createServices());

@@ -1,0 +1,50 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { colours, type Tone, tones, typography } from '../theme/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  muted?: boolean;
+  tone?: Tone;
+  colour?: string;
+  centred?: boolean;
+  /** Takes the free width of a row. */
+  grow?: boolean;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  muted,
+  tone,
+  colour,
+  centred,
+  grow,
+  level,
+  style,
+  ...rest
+}: Props) {
+  const plain = muted ? colours.muted : colours.text;
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: colour ?? (tone ? tones[tone].ink : plain) },
+        centred && styles.centred,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  // A right-to-left name stays in line with its neighbours.
+  text: { flexShrink: 1, textAlign: 'left' },
+  centred: { textAlign: 'center' },
+  grow: { flex: 1 },
+});

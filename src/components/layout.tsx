@@ -1,0 +1,72 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { colours, space, type Space } from '../theme/tokens';
+
+interface FlexProps extends ViewProps {
+  gap?: Space | 'none';
+  grow?: boolean;
+  wrap?: boolean;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+}
+
+export const Column = ({
+  gap = 'sm',
+  grow,
+  wrap,
+  align,
+  justify,
+  style,
+  ...rest
+}: FlexProps) => (
+  <View
+    {...rest}
+    style={[
+      { alignItems: align, justifyContent: justify },
+      gap !== 'none' && { gap: space[gap] },
+      grow && styles.grow,
+      wrap && styles.wrap,
+      style,
+    ]}
+  />
+);
+
+export const Row = ({ style, ...rest }: FlexProps) => (
+  <Column align="center" {...rest} style={[styles.row, style]} />
+);
+
+/** Lays its children out in equal columns. */
+export const Tiles = ({
+  columns,
+  children,
+}: {
+  columns: number;
+  children: ReactNode;
+}) => (
+  <View style={[styles.row, styles.wrap, styles.tiles]}>
+    {Children.toArray(children)
+      .filter(isValidElement)
+      .map(child => (
+        <View
+          key={child.key}
+          style={[
+            styles.tile,
+            { width: `${Math.floor(10_000 / columns) / 100}%` },
+          ]}
+        >
+          {child}
+        </View>
+      ))}
+  </View>
+);
+
+export const Divider = () => <View style={styles.divider} />;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  grow: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+  tiles: { margin: -space.xs },
+  tile: { padding: space.xs },
+  divider: { height: 1, backgroundColor: colours.border },
+});

@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Column, Row } from '../components/layout';
+import { Mark } from '../components/Mark';
+import { Tappable, type TappableProps } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { useMembership, useSession } from '../session/useSession';
+import { useSignOut } from '../session/useSignOut';
+import { colours, radii, sizes, space } from '../theme/tokens';
+import { useCurrentScreen } from './currentScreen';
+import { linkTo } from './linkTo';
+import { menuOf } from './menus';
+import { openScreen } from './navigationRef';
+import { ROUTES } from './routes';
+
+interface ItemProps extends TappableProps {
+  icon: IconName;
+  label: string;
+  isCurrent?: boolean;
+}
+
+function MenuItem({ icon, label, isCurrent, ...press }: ItemProps) {
+  return (
+    <Tappable
+      {...press}
+      aria-current={isCurrent ? 'page' : undefined}
+      style={[styles.item, isCurrent && styles.current]}
+    >
+      <Icon name={icon} colour={isCurrent ? colours.primary : colours.muted} />
+      <Text
+        grow
+        variant={isCurrent ? 'strong' : 'body'}
+        tone={isCurrent ? 'primary' : undefined}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** All that the role can open: the drawer on a phone, and the sidebar at a desk. */
+export function Menu() {
+  const { t } = useTranslation();
+  const { role, schoolName, orgName } = useMembership();
+  const { memberships } = useSession();
+  const current = useCurrentScreen();
+  const signOut = useSignOut();
+  return (
+    <SafeAreaView
+      role="navigation"
+      aria-label={t('common.menu.title')}
+      edges={['top', 'bottom', 'left']}
+      style={styles.menu}
+    >
+      <Row style={styles.head}>
+        <Mark size={38} />
+        <Column grow gap="none">
+          <Text variant="strong" numberOfLines={2}>
+            {schoolName ?? orgName}
+          </Text>
+          <Text variant="caption" muted numberOfLines={1}>
+            {t(`common.roles.${role}`)}
+          </Text>
+        </Column>
+        {memberships.length > 1 && (
+          <IconButton
+            plain
+            icon="unfold-more-horizontal"
+            label={t('signIn.picker.switch')}
+            onPress={() => openScreen('ChooseRole')}
+          />
+        )}
+      </Row>
+      <ScrollView contentContainerStyle={styles.items}>
+        {menuOf(role).map(({ heading, sections }) => (
+          <View key={sections[0]}>
+            {heading && (
+              <Text variant="small" muted style={styles.heading}>
+                {t(`common.menu.${heading}`)}
+              </Text>
+            )}
+            {sections.map(name => (
+              <MenuItem
+                key={name}
+                {...linkTo(name)}
+                icon={ROUTES[name].icon}
+                label={t(`common.screens.${name}`)}
+                isCurrent={name === current}
+              />
+            ))}
+          </View>
+        ))}
+        <MenuItem
+          icon="logout"
+          label={t('signIn.signOut.action')}
+          onPress={signOut}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1, backgroundColor: colours.card },
+  head: {
+    minHeight: sizes.topBar,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+  },
+  items: { padding: space.sm },
+  heading: {
+    paddingHorizontal: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: 2,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colours.card,
+  },
+  current: { backgroundColor: colours.tint },
+});

@@ -1,0 +1,29 @@
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** Sorts as people do: 9A before 10A. */
+export const sortNaturally = <T>(
+  items: readonly T[],
+  nameOf: (item: T) => string,
+) => [...items].sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
+
+const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** Keeps the items that hold every typed word, whatever the case, accents or order. */
+export function search<T>(
+  items: readonly T[],
+  typed: string,
+  textOf: (item: T) => string,
+) {
+  const words = fold(typed).match(/\S+/g);
+  if (!words) {
+    return items;
+  }
+  return items.filter(item => {
+    const text = fold(textOf(item));
+    return words.every(word => text.includes(word));
+  });
+}
