@@ -34,7 +34,6 @@ async function serveApi(api: FastifyInstance) {
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'private, no-cache');
   });
-  api.setNotFoundHandler(refuseUnknownPath);
   for (const addRoutes of FEATURES) await addRoutes(api);
 }
 

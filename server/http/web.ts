@@ -21,7 +21,7 @@ export function serveWebApp(app: FastifyInstance, root: string) {
   app.setNotFoundHandler(async (request, reply) => {
     const wantsPage =
       request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (!wantsPage) throw notFound();
+    if (!wantsPage || request.url.startsWith('/api/')) throw notFound();
     return reply.sendFile('index.html');
   });
 }
