@@ -42,3 +42,13 @@ export function openDatabase(url: string, log: Logger): Database {
 /** The driver's own error. Drizzle's wrapper quotes the query's parameters. */
 export const driverError = (error: unknown) =>
   error instanceof DrizzleQueryError ? error.cause : error;
+
+/** For queries that run on every request, where building one costs more than running it. */
+export function preparedOnce<Queries>(prepare: (db: Database) => Queries) {
+  const byDatabase = new WeakMap<Database, Queries>();
+  return (db: Database) => {
+    const queries = byDatabase.get(db) ?? prepare(db);
+    byDatabase.set(db, queries);
+    return queries;
+  };
+}

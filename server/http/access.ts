@@ -1,10 +1,10 @@
 import type { Role } from '@chalkweek/contract/endpoint';
 import { t } from '@chalkweek/contract/words';
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { memberships } from '../accounts/tables';
 import { leaves, substitutions } from '../cover/tables';
-import type { Database } from '../db/database';
+import { type Database, preparedOnce } from '../db/database';
 import { generationJobs } from '../generation/tables';
 import { schools } from '../organisations/tables';
 import { lessons, versions } from '../versions/tables';
@@ -55,17 +55,13 @@ const idIn = (part: unknown, key: ScopeKey) =>
     ? uuidSchema.safeParse(Reflect.get(part, key)).data
     : undefined;
 
-async function ownerOf(
-  db: Database,
-  key: ScopeKey,
-  id: string,
-): Promise<Owner | undefined> {
-  if (key === 'orgId') return { orgId: id };
+function schoolQuery(db: Database, key: Exclude<ScopeKey, 'orgId'>) {
+  const id = sql.placeholder('id');
   const table = key === 'schoolId' ? null : OWNED_TABLES[key];
   const schoolId = table
     ? db.select({ id: table.schoolId }).from(table).where(eq(table.id, id))
     : id;
-  const [school] = await db
+  return db
     .select({
       id: schools.id,
       orgId: schools.orgId,
@@ -73,7 +69,44 @@ async function ownerOf(
       timezone: schools.timezone,
     })
     .from(schools)
-    .where(eq(schools.id, schoolId));
+    .where(eq(schools.id, schoolId))
+    .prepare(`school_by_${key}`);
+}
+
+const schoolQueries = preparedOnce(db =>
+  Object.fromEntries(
+    SCOPE_KEYS.filter(key => key !== 'orgId').map(key => [
+      key,
+      schoolQuery(db, key),
+    ]),
+  ),
+);
+
+const rolesQuery = preparedOnce(db =>
+  db
+    .select({ role: memberships.role, teacherId: memberships.teacherId })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder('userId')),
+        eq(memberships.status, 'active'),
+        eq(memberships.orgId, sql.placeholder('orgId')),
+        or(
+          isNull(memberships.schoolId),
+          eq(memberships.schoolId, sql.placeholder('schoolId')),
+        ),
+      ),
+    )
+    .prepare('roles'),
+);
+
+async function ownerOf(
+  db: Database,
+  key: ScopeKey,
+  id: string,
+): Promise<Owner | undefined> {
+  if (key === 'orgId') return { orgId: id };
+  const [school] = await schoolQueries(db)[key].execute({ id });
   return school && { orgId: school.orgId, school };
 }
 
@@ -87,20 +120,11 @@ export async function authorise(
   const id = idIn(part, rule.key);
   if (!id) throw invalidFields({ [rule.key]: t('server.notAnId') });
   const owner = found(await ownerOf(db, rule.key, id));
-  const held = await db
-    .select({ role: memberships.role, teacherId: memberships.teacherId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.userId, userId),
-        eq(memberships.status, 'active'),
-        eq(memberships.orgId, owner.orgId),
-        or(
-          isNull(memberships.schoolId),
-          owner.school && eq(memberships.schoolId, owner.school.id),
-        ),
-      ),
-    );
+  const held = await rolesQuery(db).execute({
+    userId,
+    orgId: owner.orgId,
+    schoolId: owner.school?.id ?? null,
+  });
   const roles = held
     .map(({ role }) => role)
     .filter(role => rule.admitted.includes(role));
