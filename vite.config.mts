@@ -42,14 +42,7 @@ export default defineConfig(({ mode }) => {
     plugins: [react(), worklets],
     define,
     resolve: {
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        // Reanimated leaves out the extension that these exports need, and then silently animates nothing.
-        {
-          find: /^react-native-web\/dist\/.+\/(createReactDOMStyle|preprocess)$/,
-          replacement: '$&.js',
-        },
-      ],
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions,
     },
     optimizeDeps: {

@@ -1,4 +1,6 @@
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,10 +15,25 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   href?: string;
 }
 
+/** react-native-web presses only buttons on Space, though users expect it of any choice. */
+const pressOnSpace = ({ role = 'button', disabled, onPress }: TappableProps) =>
+  Platform.OS === 'web' &&
+  !disabled &&
+  role !== 'button' &&
+  role !== 'link' && {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key === ' ') {
+        event.preventDefault();
+        onPress?.(event);
+      }
+    },
+  };
+
 /** The base of every control: large enough for a thumb, and it shows hover, press and disabled. */
 export const Tappable = ({ style, ...rest }: TappableProps) => (
   <Pressable
     role="button"
+    {...(pressOnSpace(rest) as object)}
     {...rest}
     style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
       styles.target,

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { Splash } from '../components/screen/Splash';
 import { useIsWide } from '../hooks/useIsWide';
 import { MembershipContext, useSession } from '../session/useSession';
@@ -16,9 +15,7 @@ import { navigationRef, openWaitingScreens } from './navigationRef';
 import { FEATURES, hasScreen } from './registry';
 import { isSection, ROUTES, SCREEN_NAMES } from './routes';
 import { ScreenHost } from './ScreenHost';
-
-// Off by default in a browser, where the keyboard would then reach screens that are out of view.
-enableScreens();
+import { useKeepPlaceOnExpiry } from './useKeepPlaceOnExpiry';
 
 const Stack = createNativeStackNavigator();
 const SCREENS = SCREEN_NAMES.filter(name => isSection(name) || hasScreen(name));
@@ -34,6 +31,7 @@ export function RootNavigator() {
   const isRestoring = useIsRestoring();
   const isWide = useIsWide();
   const current = useCurrentScreen();
+  useKeepPlaceOnExpiry();
   if (status === 'starting' || isRestoring) {
     return <Splash />;
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../components/overlays/confirm';
-import { restartAt } from '../navigation/navigationRef';
+import { goHome } from '../navigation/navigationRef';
 import { useSession } from './useSession';
 
 /** Asks first, then signs out and returns to Sign In. */
@@ -15,7 +15,7 @@ export function useSignOut() {
     });
     if (agreed) {
       signOut();
-      restartAt('SignIn');
+      goHome();
     }
   };
 }

@@ -1,6 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import { colours, radii, sizes, space, tones } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -31,6 +37,8 @@ export interface InputProps extends TextInputProps {
 export const Input = ({ invalid, icon, end, ...input }: InputProps) => (
   <View style={styles.frame}>
     <TextInput
+      // Enter puts a phone's keyboard away, but at a desk it must not lose the user's place.
+      blurOnSubmit={Platform.select({ web: false })}
       {...input}
       aria-invalid={invalid}
       placeholderTextColor={colours.muted}

@@ -49,12 +49,6 @@ export function ModalFrame({
             { paddingTop: top + space.lg },
           ]}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={styles.outside}
-          />
           <View
             onAccessibilityEscape={onClose}
             style={[
@@ -65,6 +59,12 @@ export function ModalFrame({
           >
             {children}
           </View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.outside}
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   bottom: { justifyContent: 'flex-end' },
   panel: {
     ...surfaces.floating,
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     overflow: 'hidden',
