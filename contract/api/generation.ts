@@ -135,3 +135,6 @@ export const applyFix = endpoint({
 });
 
 export type GenerationJob = z.infer<typeof generationJobSchema>;
+
+export const isUnderWay = ({ status }: Pick<GenerationJob, 'status'>) =>
+  status === 'queued' || status === 'running';

@@ -1,3 +1,4 @@
+import { isUnderWay } from '@chalkweek/contract/api/generation';
 import { t } from '@chalkweek/contract/words';
 import { applyChanges } from '@chalkweek/engine/changes';
 import { eq } from 'drizzle-orm';
@@ -6,7 +7,7 @@ import { conflict, found } from '../http/refusal';
 import { changeSetup } from '../setup/changeSetup';
 import { versions } from '../versions/tables';
 import { draftState, writeDraft } from './jobDraft';
-import { endJob, isUnderWay, readLatestJob } from './jobs';
+import { endJob, readLatestJob } from './jobs';
 import { startJob } from './start';
 import type { JobRow } from './tables';
 

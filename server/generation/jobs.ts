@@ -14,9 +14,6 @@ export const SILENCE_LIMIT_SECONDS = 30;
 
 export type JobKey = Pick<JobRow, 'id' | 'schoolId'>;
 
-export const isUnderWay = ({ status }: Pick<JobRow, 'status'>) =>
-  status === 'queued' || status === 'running';
-
 const silentFor = (status: JobRow['status'], seconds: number) =>
   and(
     eq(jobs.status, status),

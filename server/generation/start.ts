@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { isUnderWay } from '@chalkweek/contract/api/generation';
 import { listOf } from '@chalkweek/contract/phrases';
 import { t } from '@chalkweek/contract/words';
 import { missingParts } from '@chalkweek/engine/explain/missing';
@@ -8,7 +9,7 @@ import { lockSchool } from '../organisations/lockSchool';
 import { enqueue } from '../queue/queues';
 import { loadSchool } from '../setup/loadSchool';
 import { loadVersionSummary } from '../versions/read';
-import { isUnderWay, readJob, readLatestJob } from './jobs';
+import { readJob, readLatestJob } from './jobs';
 import { generationJobs, type JobRow } from './tables';
 
 type Run = Pick<JobRow, 'schoolId' | 'createdBy' | 'mode' | 'fromVersionId'>;

@@ -1,0 +1,90 @@
+import {
+  applyFix,
+  cancelJob,
+  type GenerationJob,
+  getJob,
+  getLatestJob,
+  getPrecheck,
+  isUnderWay,
+  openAttempt,
+  startGeneration,
+  takeJobResult,
+} from '@chalkweek/contract/api/generation';
+import { useQueryClient } from '@tanstack/react-query';
+import { openScreen } from '../navigation/navigationRef';
+import { useSchoolId } from '../session/useSession';
+import { useApiMutation } from './useApiMutation';
+import { queryKeyOf, useApiQuery } from './useApiQuery';
+
+const AWAITING_FIRST_MS = 200;
+const IMPROVING_MS = 600;
+
+export const usePrecheck = () =>
+  useApiQuery(getPrecheck, { params: { schoolId: useSchoolId() } });
+
+function pollInterval(job?: GenerationJob) {
+  if (job && !isUnderWay(job)) {
+    return false;
+  }
+  return job?.versionId ? IMPROVING_MS : AWAITING_FIRST_MS;
+}
+
+/** The school's most recent run, or null. One that is under way is followed closely. */
+export function useLatestJob() {
+  const latest = useApiQuery(
+    getLatestJob,
+    { params: { schoolId: useSchoolId() } },
+    { select: reply => reply.job },
+  );
+  const { data: known, error, isPaused, refetch } = latest;
+  const { data: followed } = useApiQuery(
+    getJob,
+    known && isUnderWay(known) ? { params: { jobId: known.id } } : null,
+    { pollMs: pollInterval },
+  );
+  const isNewer = known && followed && followed.updatedAt >= known.updatedAt;
+  return { data: isNewer ? followed : known, error, isPaused, refetch };
+}
+
+/** Mutation options that show the run in a reply without reading it again. */
+function useShowJob() {
+  const queryClient = useQueryClient();
+  const params = { schoolId: useSchoolId() };
+  const queryKey = queryKeyOf(getLatestJob, { params });
+  return {
+    async onSuccess(job: GenerationJob) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, { job });
+    },
+  };
+}
+
+/** Starts a run and opens Generate on it. If one is under way, that is the one shown. */
+export function useStartGeneration() {
+  const params = { schoolId: useSchoolId() };
+  const { run, isPending } = useApiMutation(startGeneration, {
+    ...useShowJob(),
+    invalidates: [],
+  });
+  const start = (from?: { mode: 'improve' | 'repair'; versionId: string }) =>
+    run(
+      { params, body: { from } },
+      { onSuccess: () => openScreen('Generate') },
+    );
+  return {
+    isPending,
+    fresh: () => start(),
+    /** Makes a draft with a lower penalty, moving any lesson that is not locked. */
+    improve: (versionId: string) => start({ mode: 'improve', versionId }),
+    /** Makes a draft that fits today's set-up, moving as few lessons as it can. */
+    repair: (versionId: string) => start({ mode: 'repair', versionId }),
+  };
+}
+
+export const useTakeResult = () => useApiMutation(takeJobResult, useShowJob());
+
+export const useCancelJob = () => useApiMutation(cancelJob, useShowJob());
+
+export const useApplyFix = () => useApiMutation(applyFix, useShowJob());
+
+export const useOpenAttempt = () => useApiMutation(openAttempt);
