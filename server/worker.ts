@@ -1,4 +1,5 @@
 import { type Generate, runJob } from './generation/runJob';
+import { deliverMail } from './mail/deliver';
 import { consume } from './queue/consume';
 import { bossOn } from './queue/queues';
 import { runGeneration } from './search/run';
@@ -11,7 +12,7 @@ export async function startWorker(
   services: Services,
   generate: Generate = runGeneration,
 ) {
-  const { db, mail, settings, log } = services;
+  const { db, settings, log } = services;
   const boss = bossOn(db, { migrate: false, maintenanceIntervalSeconds: 30 });
   boss.on('error', err => log.error({ err }, 'Queue maintenance failed'));
   await boss.start();
@@ -22,7 +23,7 @@ export async function startWorker(
     consume(source, {
       queue: 'mail',
       atOnce: MAILS_AT_ONCE,
-      handle: message => mail.send(message),
+      handle: job => deliverMail(services, job),
     }),
     consume(source, {
       queue: 'generation',

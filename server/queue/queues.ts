@@ -1,12 +1,13 @@
 import { GENERATION_LIMIT_SECONDS } from '@chalkweek/contract/api/generation';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
+import type { LinkOrder } from '../accounts/linkMail';
 import type { Database, Transaction } from '../db/database';
 import type { Mail } from '../mail/mailer';
 
 export interface Payloads {
   generation: { jobId: string };
-  mail: Mail;
+  mail: Mail | LinkOrder;
 }
 export type QueueName = keyof Payloads;
 
@@ -59,9 +60,10 @@ export async function enqueue<Name extends QueueName>(
   tx: Transaction,
   name: Name,
   payloads: Payloads[Name][],
+  priority = 0,
 ) {
   const boss = new PgBoss({
     db: { executeSql: (text, values) => tx.execute(asTemplate(text, values)) },
   });
-  await boss.insert(payloads.map(data => ({ name, data })));
+  await boss.insert(payloads.map(data => ({ name, data, priority })));
 }

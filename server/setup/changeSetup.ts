@@ -3,6 +3,7 @@ import type { School } from '@chalkweek/contract/school';
 import { parseSchoolFile } from '@chalkweek/contract/schoolFile';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { revokeChangedTeachers } from '../accounts/revoke';
 import type { Transaction } from '../db/database';
 import { insertMany } from '../db/insertMany';
 import { invalid } from '../http/refusal';
@@ -34,6 +35,7 @@ export async function changeSetup(
   );
   if (isDeepStrictEqual(before, after)) return after;
 
+  await revokeChangedTeachers(tx, schoolId, before.teachers, after.teachers);
   for (const list of SETUP_LISTS) {
     await saveChangedRows(tx, schoolId, list, before[list], after[list]);
   }

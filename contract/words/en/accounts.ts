@@ -1,1 +1,6 @@
-export const accounts = {} as const;
+export const accounts = {
+  refused: {
+    sharedAddress:
+      '{{name}} already has this address. Each teacher needs their own.',
+  },
+} as const;
