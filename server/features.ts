@@ -5,6 +5,7 @@ import { generationRoutes } from './generation/routes';
 import { serviceRoutes } from './http/routes';
 import { notificationRoutes } from './notifications/routes';
 import { organisationRoutes } from './organisations/routes';
+import { overviewRoutes } from './overview/routes';
 import { schoolFileRoutes } from './schoolFile/routes';
 import { sessionRoutes } from './sessions/routes';
 import { setupRoutes } from './setup/routes';
@@ -19,6 +20,7 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   schoolFileRoutes,
   generationRoutes,
   versionRoutes,
+  overviewRoutes,
   coverRoutes,
   notificationRoutes,
 ];

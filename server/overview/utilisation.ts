@@ -1,0 +1,20 @@
+export interface Load {
+  assigned: number;
+  maximum: number;
+}
+
+// Multiplied first: 23 / 40 * 100 falls just short of 57.5 and rounds down.
+const perCent = ({ assigned, maximum }: Load) => (assigned * 100) / maximum;
+
+export function utilisationOf(load: Load) {
+  if (load.maximum === 0) return load.assigned === 0 ? 0 : 100;
+  return Math.round(perCent(load));
+}
+
+/** The mean over the teachers who may teach at all, or null if there are none. */
+export function averageUtilisation(loads: Load[]) {
+  const teaching = loads.filter(({ maximum }) => maximum > 0);
+  if (teaching.length === 0) return null;
+  const total = teaching.reduce((sum, load) => sum + perCent(load), 0);
+  return Math.round(total / teaching.length);
+}
