@@ -52,6 +52,7 @@ export const typography = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   small: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  fine: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const satisfies Record<string, TextStyle>;
 
 export const surfaces = {
