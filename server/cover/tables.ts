@@ -1,3 +1,6 @@
+import type { LessonDetails } from '@chalkweek/contract/api/cover';
+import { LEAVE_KINDS, LEAVE_STATUSES } from '@chalkweek/contract/api/leave';
+import type { Slot } from '@chalkweek/contract/school';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -5,10 +8,12 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
   text,
+  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -25,13 +30,8 @@ import { lessons } from '../versions/tables';
 // Leave and cover outlive a teacher's row, so they keep the name and have no
 // foreign key to it.
 
-export const leaveKind = pgEnum('leave_kind', ['leave', 'holiday']);
-export const leaveStatus = pgEnum('leave_status', [
-  'requested',
-  'approved',
-  'rejected',
-  'cancelled',
-]);
+export const leaveKind = pgEnum('leave_kind', LEAVE_KINDS);
+export const leaveStatus = pgEnum('leave_status', LEAVE_STATUSES);
 
 export const leaves = pgTable(
   'leaves',
@@ -43,17 +43,22 @@ export const leaves = pgTable(
     startDate: date().notNull(),
     endDate: date().notNull(),
     /** Null for whole days. */
-    slotIndexes: integer().array(),
+    slots: jsonb().$type<Slot[]>(),
     kind: leaveKind().notNull(),
     status: leaveStatus().notNull(),
     reason: text().notNull().default(''),
+    requestKey: text(),
     createdAt: createdAt(),
     updatedAt: updatedAt('leaves'),
   },
-  ({ schoolId, teacherId, endDate }) => [
+  ({ schoolId, teacherId, endDate, requestKey }) => [
+    unique('leaves_requested_once').on(schoolId, teacherId, requestKey),
     check('leaves_dates_in_order', sql`start_date <= end_date`),
     index().on(schoolId, endDate),
     index().on(schoolId, teacherId, endDate),
+    index('leaves_waiting')
+      .on(schoolId)
+      .where(sql`status = 'requested'`),
   ],
 );
 
@@ -65,7 +70,8 @@ export const substitutionStatus = pgEnum('substitution_status', [
   'cancelled',
 ]);
 
-const isLive = sql`status in ('proposed', 'accepted')`;
+/** Written out, so that PostgreSQL can match a query to the indexes below. */
+export const isLive = sql`status in ('proposed', 'accepted')`;
 
 export const substitutions = pgTable(
   'substitutions',
@@ -73,6 +79,8 @@ export const substitutions = pgTable(
     id: randomId(),
     schoolId: owningSchool(),
     lessonId: uuid().notNull(),
+    /** A copy, so that a year's list opens no old version. */
+    lesson: jsonb().$type<LessonDetails>().notNull(),
     date: date().notNull(),
     slotIndex: integer().notNull(),
     /** When the lesson ends on that date, by the school's clock. */
@@ -109,6 +117,8 @@ export const substitutions = pgTable(
     ),
     index().on(table.lessonId),
     index().on(table.schoolId, table.date),
+    index().on(table.schoolId, table.status, table.date),
+    index().on(table.schoolId, table.substituteTeacherId, table.date),
   ],
 );
 
@@ -121,3 +131,17 @@ export const closedDates = pgTable(
   },
   table => [primaryKey({ columns: [table.schoolId, table.date] })],
 );
+
+/** Counts the changes to a teacher's leave, cover and closed dates, so that a poll need read none of them. */
+export const scheduleRevisions = pgTable(
+  'schedule_revisions',
+  {
+    schoolId: owningSchool(),
+    teacherId: text().notNull(),
+    revision: integer().notNull().default(1),
+  },
+  table => [primaryKey({ columns: [table.schoolId, table.teacherId] })],
+);
+
+export type LeaveRow = typeof leaves.$inferSelect;
+export type SubstitutionRow = typeof substitutions.$inferSelect;

@@ -21,6 +21,7 @@ const cover = changes =>
   db.insert(substitutions).values({
     schoolId: ours.schoolId,
     lessonId: lesson.id,
+    lesson: {},
     date: '2027-01-11',
     slotIndex: 0,
     endsAt: '2027-01-11T08:50:00Z',

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { owningUser } from '../accounts/tables';
 import { createdAt, randomId } from '../db/columns';
@@ -24,7 +25,12 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     createdAt: createdAt(),
   },
-  table => [index().on(table.userId, table.createdAt)],
+  table => [
+    index().on(table.userId, table.createdAt),
+    index('notifications_unread')
+      .on(table.userId)
+      .where(sql`not read`),
+  ],
 );
 
 /** A device's token goes with its sign-in, so the next user gets nobody else's news. */

@@ -49,7 +49,8 @@ export const versions = pgTable(
     createdAt: createdAt(),
     updatedAt: updatedAt('versions'),
   },
-  ({ id, schoolId, number }) => [
+  ({ id, schoolId, number, publishedAt }) => [
+    index().on(schoolId, publishedAt),
     unique('versions_in_school').on(id, schoolId),
     unique('versions_number_once').on(schoolId, number),
     uniqueIndex('versions_one_published')

@@ -1,9 +1,9 @@
 import moment from 'moment';
 
+export { addDays, formatDate } from '@chalkweek/contract/calendar';
+
 /** Calendar days and clock times travel as text, so that no zone can shift them. */
 export const WIRE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' } as const;
-
-const day = (date: string) => moment.utc(date, WIRE_FORMATS.date);
 
 /** The school's date, wherever the device is. */
 export function todayIn(timeZone: string, now = new Date()) {
@@ -15,12 +15,6 @@ export function todayIn(timeZone: string, now = new Date()) {
   });
   return moment.utc(there, 'MM/DD/YYYY').format(WIRE_FORMATS.date);
 }
-
-export const addDays = (date: string, days: number) =>
-  day(date).add(days, 'days').format(WIRE_FORMATS.date);
-
-/** "Mon 4 Jan 2027" */
-export const formatDate = (date: string) => day(date).format('ddd D MMM YYYY');
 
 /** "4 Jan 2027, 07:30", on the device's clock. */
 export const formatInstant = (instant: string | number) =>
