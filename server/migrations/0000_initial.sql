@@ -63,19 +63,29 @@ CREATE TABLE "leaves" (
 	"teacher_name" text NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
-	"slot_indexes" integer[],
+	"slots" jsonb,
 	"kind" "leave_kind" NOT NULL,
 	"status" "leave_status" NOT NULL,
 	"reason" text DEFAULT '' NOT NULL,
+	"request_key" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "leaves_requested_once" UNIQUE("school_id","teacher_id","request_key"),
 	CONSTRAINT "leaves_dates_in_order" CHECK (start_date <= end_date)
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_revisions" (
+	"school_id" uuid NOT NULL,
+	"teacher_id" text NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "schedule_revisions_school_id_teacher_id_pk" PRIMARY KEY("school_id","teacher_id")
 );
 --> statement-breakpoint
 CREATE TABLE "substitutions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
 	"lesson_id" uuid NOT NULL,
+	"lesson" jsonb NOT NULL,
 	"date" date NOT NULL,
 	"slot_index" integer NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
@@ -291,6 +301,7 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_school" FOREIGN KEY ("scho
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_teacher" FOREIGN KEY ("school_id","teacher_id") REFERENCES "public"."teachers"("school_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_dates" ADD CONSTRAINT "closed_dates_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leaves" ADD CONSTRAINT "leaves_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_revisions" ADD CONSTRAINT "schedule_revisions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_lesson" FOREIGN KEY ("school_id","lesson_id") REFERENCES "public"."lessons"("school_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "generation_jobs" ADD CONSTRAINT "generation_jobs_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -324,16 +335,21 @@ CREATE UNIQUE INDEX "memberships_one_user_a_teacher" ON "memberships" USING btre
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "leaves_school_id_end_date_index" ON "leaves" USING btree ("school_id","end_date");--> statement-breakpoint
 CREATE INDEX "leaves_school_id_teacher_id_end_date_index" ON "leaves" USING btree ("school_id","teacher_id","end_date");--> statement-breakpoint
+CREATE INDEX "leaves_waiting" ON "leaves" USING btree ("school_id") WHERE status = 'requested';--> statement-breakpoint
 CREATE UNIQUE INDEX "substitutions_one_cover_a_lesson" ON "substitutions" USING btree ("lesson_id","date") WHERE status in ('proposed', 'accepted');--> statement-breakpoint
 CREATE UNIQUE INDEX "substitutions_one_place_at_a_time" ON "substitutions" USING btree ("school_id","substitute_teacher_id","date","slot_index") WHERE status in ('proposed', 'accepted');--> statement-breakpoint
 CREATE INDEX "substitutions_lesson_id_index" ON "substitutions" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "substitutions_school_id_date_index" ON "substitutions" USING btree ("school_id","date");--> statement-breakpoint
+CREATE INDEX "substitutions_school_id_status_date_index" ON "substitutions" USING btree ("school_id","status","date");--> statement-breakpoint
+CREATE INDEX "substitutions_school_id_substitute_teacher_id_date_index" ON "substitutions" USING btree ("school_id","substitute_teacher_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "generation_jobs_one_at_a_time" ON "generation_jobs" USING btree ("school_id") WHERE status in ('queued', 'running');--> statement-breakpoint
 CREATE INDEX "generation_jobs_school_id_created_at_index" ON "generation_jobs" USING btree ("school_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "push_tokens_sign_in_id_index" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "schools_org_id_index" ON "schools" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_sign_in_id_index" ON "tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "lessons_version_id_teacher_id_index" ON "lessons" USING btree ("version_id","teacher_id");--> statement-breakpoint
+CREATE INDEX "versions_school_id_published_at_index" ON "versions" USING btree ("school_id","published_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "versions_one_published" ON "versions" USING btree ("school_id") WHERE status = 'published';
