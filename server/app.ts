@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -12,6 +13,7 @@ import { notFound } from './http/refusal';
 import { compileSerializer, compileValidator } from './http/validation';
 import { serveWebApp } from './http/web';
 import type { Services } from './services';
+import { sharedStore } from './sessions/rateLimitStore';
 import { usesHttps } from './settings';
 
 async function refuseUnknownPath() {
@@ -21,6 +23,10 @@ async function refuseUnknownPath() {
 async function serveApi(api: FastifyInstance) {
   await api.register(cookie);
   await api.register(etag, { weak: true });
+  await api.register(rateLimit, {
+    global: false,
+    store: sharedStore(api.services),
+  });
   await api.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -16,6 +16,7 @@ await build({
   entryPoints: {
     api: 'entries/api.ts',
     worker: 'entries/worker.ts',
+    organisation: 'commands/organisation.ts',
     thread: 'search/serve.ts',
   },
   outdir,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { endpoint } from '../endpoint';
-import { profileSchema } from './me';
+import { endpoint, ROLES } from '../endpoint';
+import { displayNameSchema, profileSchema } from './me';
 
 export const emailSchema = z
   .string()
@@ -52,6 +52,81 @@ export const logout = endpoint({
   body: refreshTokenBody,
 });
 
+export const linkRequestSchema = z.object({ email: emailSchema });
+
+export const requestMagicLink = endpoint({
+  method: 'POST',
+  path: '/auth/magic-link',
+  summary: 'E-mail a sign-in link, if the address has an account',
+  access: 'public',
+  body: linkRequestSchema,
+});
+
+export const requestPasswordReset = endpoint({
+  method: 'POST',
+  path: '/auth/forgot-password',
+  summary: 'E-mail a link that sets a password, if the address has an account',
+  access: 'public',
+  body: linkRequestSchema,
+});
+
+const linkBody = z.object({ token: tokenSchema });
+const signingInByLink = linkBody.extend({
+  client: clientSchema.default('phone'),
+});
+
+const linkSchema = z.object({
+  /** An invite creates an account, or adds a role to the one that its address has. */
+  use: z.enum(['sign-in', 'reset', 'create-account', 'add-role']),
+  email: z.string(),
+  displayName: z.string(),
+  invite: z.object({ place: z.string(), role: z.enum(ROLES) }).optional(),
+});
+
+export const readLink = endpoint({
+  method: 'POST',
+  path: '/auth/read-link',
+  summary: 'Say what an e-mailed link is for, without using it up',
+  access: 'public',
+  body: linkBody,
+  reply: linkSchema,
+});
+
+export const redeemLink = endpoint({
+  method: 'POST',
+  path: '/auth/redeem-link',
+  summary: 'Sign in with a sign-in link',
+  access: 'public',
+  body: signingInByLink,
+  reply: sessionSchema,
+});
+
+export const SHORTEST_PASSWORD = 10;
+
+export const newPasswordSchema = z.object({
+  password: z.string().min(SHORTEST_PASSWORD).max(200),
+  displayName: displayNameSchema.optional(),
+});
+
+export const setPassword = endpoint({
+  method: 'POST',
+  path: '/auth/set-password',
+  summary: 'Set a password with a first invite or a reset link, and sign in',
+  access: 'public',
+  body: signingInByLink.extend(newPasswordSchema.shape),
+  reply: sessionSchema,
+});
+
+export const acceptInvite = endpoint({
+  method: 'POST',
+  path: '/auth/accept-invite',
+  summary: "Add an invite's role to the account that its address already has",
+  access: 'public',
+  body: linkBody,
+  reply: z.object({ membershipId: z.uuid() }),
+});
+
+export type Link = z.infer<typeof linkSchema>;
 export type Client = z.infer<typeof clientSchema>;
 export type Credentials = z.infer<typeof credentialsSchema>;
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { endpoint, ROLES } from '../endpoint';
+import { nameSchema } from '../school';
+
+export const displayNameSchema = nameSchema.regex(/^\P{Cc}*$/u);
 
 export const profileSchema = z.object({
   id: z.uuid(),
@@ -24,6 +27,15 @@ export const getProfile = endpoint({
   path: '/me',
   summary: 'Read the signed-in user',
   access: 'signed-in',
+  reply: profileSchema,
+});
+
+export const updateProfile = endpoint({
+  method: 'PUT',
+  path: '/me',
+  summary: "Change the signed-in user's name",
+  access: 'signed-in',
+  body: z.object({ displayName: displayNameSchema }),
   reply: profileSchema,
 });
 

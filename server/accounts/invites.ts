@@ -59,9 +59,10 @@ async function withAccounts(tx: Transaction, invitees: Invitee[]) {
 /**
  * Invites people to a role, which is theirs once they follow the link. Someone
  * who is invited already gets a new link, and someone who holds the role gets none.
+ * Gives the number of links that go out.
  */
 export async function invite(tx: Transaction, post: Post, invitees: Invitee[]) {
-  if (invitees.length === 0) return;
+  if (invitees.length === 0) return 0;
   const people = await withAccounts(tx, invitees);
   await tx
     .insert(memberships)
@@ -90,6 +91,7 @@ export async function invite(tx: Transaction, post: Post, invitees: Invitee[]) {
     tx,
     open.map(({ id }) => id),
   );
+  return open.length;
 }
 
 export const postAt = (school: InSchool, role: Post['role']): Post => ({

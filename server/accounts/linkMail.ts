@@ -1,10 +1,10 @@
 import { t } from '@chalkweek/contract/words';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Mail } from '../mail/mailer';
-import { organisations, schools } from '../organisations/tables';
 import type { Services } from '../services';
-import { INVITE_DAYS, issueLink, LINK_MINUTES } from './links';
-import { memberships, users } from './tables';
+import { INVITE_DAYS, issueLink, LINK_MINUTES, type NewLink } from './links';
+import { findOpenInvite } from './members';
+import { users } from './tables';
 
 type InviteOrder = { purpose: 'invite'; membershipId: string };
 type RequestedLinkOrder = { purpose: 'sign-in' | 'reset'; to: string };
@@ -21,41 +21,21 @@ const PAGES = {
   invite: 'set-password',
 };
 
-async function newUrl(
-  { db, clock, settings }: Services,
-  link: Parameters<typeof issueLink>[2],
-) {
+async function newUrl({ db, clock, settings }: Services, link: NewLink) {
   const token = await issueLink(db, clock, link);
   return `${settings.publicUrl}/${PAGES[link.purpose]}?token=${token}`;
 }
 
 async function inviteMail(services: Services, order: InviteOrder) {
-  const [invite] = await services.db
-    .select({
-      userId: users.id,
-      to: users.email,
-      role: memberships.role,
-      orgName: organisations.name,
-      schoolName: schools.name,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(organisations, eq(organisations.id, memberships.orgId))
-    .leftJoin(schools, eq(schools.id, memberships.schoolId))
-    .where(
-      and(
-        eq(memberships.id, order.membershipId),
-        eq(memberships.status, 'invited'),
-      ),
-    );
+  const invite = await findOpenInvite(services.db, order.membershipId);
   if (!invite) return null;
-  const place = invite.schoolName ?? invite.orgName;
+  const { place } = invite;
   return {
-    to: invite.to,
+    to: invite.email,
     subject: t('mail.invite.subject', { place }),
     text: t('mail.invite.text', {
       place,
-      role: t(`mail.invite.as.${invite.role}`),
+      role: t(`accounts.aRole.${invite.role}`),
       url: await newUrl(services, { ...order, userId: invite.userId }),
       days: INVITE_DAYS,
     }),

@@ -1,10 +1,18 @@
-import { lte } from 'drizzle-orm';
+import type { Link } from '@chalkweek/contract/api/auth';
+import { t } from '@chalkweek/contract/words';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import { type Clock, minutesFromNow } from '../clock';
-import type { Queryable } from '../db/database';
+import type { Queryable, Transaction } from '../db/database';
+import { conflict, Refusal } from '../http/refusal';
 import { hashToken, randomToken } from '../sessions/secrets';
-import { links } from './tables';
+import { findOpenInvite } from './members';
+import { loadMemberships } from './profile';
+import { links, users } from './tables';
 
-type NewLink = Omit<typeof links.$inferInsert, 'tokenHash' | 'expiresAt'>;
+export type NewLink = Omit<
+  typeof links.$inferInsert,
+  'tokenHash' | 'expiresAt'
+>;
 
 export const INVITE_DAYS = 7;
 export const LINK_MINUTES = {
@@ -12,6 +20,10 @@ export const LINK_MINUTES = {
   reset: 60,
   invite: INVITE_DAYS * 24 * 60,
 };
+
+const gone = () => new Refusal(410, { reason: t('accounts.refused.linkGone') });
+
+const hasToken = (token: string) => eq(links.tokenHash, hashToken(token));
 
 /** Stores the link's hash, and gives its token. */
 export async function issueLink(db: Queryable, clock: Clock, link: NewLink) {
@@ -23,4 +35,54 @@ export async function issueLink(db: Queryable, clock: Clock, link: NewLink) {
     expiresAt: minutesFromNow(clock, LINK_MINUTES[link.purpose]),
   });
   return token;
+}
+
+/** Someone who has only ever used sign-in links has an account too. */
+const hasAccount = async (db: Queryable, user: typeof users.$inferSelect) =>
+  user.passwordHash !== null || (await loadMemberships(db, user.id)).length > 0;
+
+export async function findLink(
+  db: Queryable,
+  clock: Clock,
+  token: string,
+): Promise<Link & { userId: string; membershipId: string | null }> {
+  const [row] = await db
+    .select({ link: links, user: users })
+    .from(links)
+    .innerJoin(users, eq(users.id, links.userId))
+    .where(
+      and(hasToken(token), gt(links.expiresAt, clock.now().toISOString())),
+    );
+  if (!row) throw gone();
+  const { purpose, userId, membershipId } = row.link;
+  const { email, displayName } = row.user;
+  const holder = { userId, membershipId, email, displayName };
+  if (purpose !== 'invite') return { ...holder, use: purpose };
+
+  const invite = membershipId && (await findOpenInvite(db, membershipId));
+  if (!invite) throw gone();
+  const use = (await hasAccount(db, row.user)) ? 'add-role' : 'create-account';
+  return { ...holder, use, invite };
+}
+
+/** Uses a link up. Its user stays locked until the transaction ends. */
+export async function spendLink(
+  tx: Transaction,
+  clock: Clock,
+  token: string,
+  uses: Link['use'][],
+) {
+  const owner = tx
+    .select({ id: links.userId })
+    .from(links)
+    .where(hasToken(token));
+  await tx
+    .select()
+    .from(users)
+    .where(inArray(users.id, owner))
+    .for('no key update');
+  const link = await findLink(tx, clock, token);
+  if (!uses.includes(link.use)) throw conflict(t('accounts.refused.wrongLink'));
+  await tx.delete(links).where(hasToken(token));
+  return link;
 }

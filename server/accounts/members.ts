@@ -1,5 +1,7 @@
-import { ne } from 'drizzle-orm';
-import { memberships } from './tables';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { organisations, schools } from '../organisations/tables';
+import { memberships, users } from './tables';
 
 export interface InSchool {
   id: string;
@@ -8,7 +10,24 @@ export interface InSchool {
 
 /** Invited or active. */
 export const isLive = ne(memberships.status, 'removed');
+export const isInvited = eq(memberships.status, 'invited');
 
 /** A teacher's e-mail is kept as it was typed, and an account's in lower case. */
 export const addressOf = (teacher: { email?: string | null }) =>
   teacher.email?.toLowerCase() ?? null;
+
+export async function findOpenInvite(db: Queryable, membershipId: string) {
+  const rows = await db
+    .select({
+      userId: users.id,
+      email: users.email,
+      role: memberships.role,
+      place: sql<string>`coalesce(${schools.name}, ${organisations.name})`,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(organisations, eq(organisations.id, memberships.orgId))
+    .leftJoin(schools, eq(schools.id, memberships.schoolId))
+    .where(and(eq(memberships.id, membershipId), isInvited));
+  return rows.at(0);
+}

@@ -1,5 +1,5 @@
 import type { Teacher } from '@chalkweek/contract/school';
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, notExists, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { notifications } from '../notifications/tables';
 import { signIns } from '../sessions/tables';
@@ -79,6 +79,10 @@ export async function revokeChangedTeachers(
     .filter(row => addresses.get(row.id) !== addressOf(row))
     .map(({ id }) => id);
   if (changedIds.length === 0) return;
+  const ofChanged = and(
+    eq(memberships.schoolId, schoolId),
+    inArray(memberships.teacherId, changedIds),
+  );
   const holders = await tx
     .select({
       id: memberships.id,
@@ -87,17 +91,13 @@ export async function revokeChangedTeachers(
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(memberships.schoolId, schoolId),
-        inArray(memberships.teacherId, changedIds),
-        isLive,
-      ),
-    );
+    .where(and(ofChanged, isLive));
   await revokeMemberships(
     tx,
     holders
       .filter(({ teacherId, email }) => addresses.get(teacherId) !== email)
       .map(({ id }) => id),
   );
+  // A removal keeps a teacher out of "Invite all", but it was of the old address.
+  await tx.delete(memberships).where(and(ofChanged, not(isLive)));
 }

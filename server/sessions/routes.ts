@@ -1,26 +1,41 @@
 import { login, logout, refresh } from '@chalkweek/contract/api/auth';
-import { getProfile, listMemberships } from '@chalkweek/contract/api/me';
 import { t } from '@chalkweek/contract/words';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { loadMemberships, loadProfile } from '../accounts/profile';
 import { users } from '../accounts/tables';
 import { signInNeeded } from '../http/refusal';
 import { route } from '../http/route';
 import { clearRefreshCookie, deliverSession, presentedToken } from './delivery';
+import { limiterFor } from './rateLimits';
 import { passwordMatches } from './secrets';
 import { endSignIn, renewSignIn, startSignIn } from './signIns';
 
+const wrongCredentials = () => signInNeeded(t('server.wrongCredentials'));
+
 export function sessionRoutes(app: FastifyInstance) {
+  const wrongPasswords = limiterFor(app, 'wrongPasswords');
+
   route(app, login, async ({ db, clock, body, reply }) => {
+    // Counted first and given back if right, so that guesses sent together cannot slip past.
+    await wrongPasswords.count(reply);
     const [user] = await db
       .select()
       .from(users)
       .where(eq(users.email, body.email));
     if (!(await passwordMatches(user?.passwordHash, body.password))) {
-      throw signInNeeded(t('server.wrongCredentials'));
+      throw wrongCredentials();
     }
-    const session = await db.transaction(tx => startSignIn(tx, clock, user.id));
+    await wrongPasswords.refund(reply);
+    const session = await db.transaction(async tx => {
+      // A reset may have ended every sign-in while the old password was being checked.
+      const [latest] = await tx
+        .select()
+        .from(users)
+        .where(eq(users.id, user.id))
+        .for('share');
+      if (latest.passwordHash !== user.passwordHash) throw wrongCredentials();
+      return startSignIn(tx, clock, user.id);
+    });
     return deliverSession(reply, body.client, session);
   });
 
@@ -38,10 +53,4 @@ export function sessionRoutes(app: FastifyInstance) {
     if (token) await endSignIn(db, clock, token);
     clearRefreshCookie(reply);
   });
-
-  route(app, getProfile, ({ db, caller }) => loadProfile(db, caller.userId));
-
-  route(app, listMemberships, ({ db, caller }) =>
-    loadMemberships(db, caller.userId),
-  );
 }

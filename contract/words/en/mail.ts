@@ -1,11 +1,6 @@
 export const mail = {
   invite: {
     subject: 'Join {{place}} on Chalkweek',
-    as: {
-      org_admin: 'an organisation admin',
-      school_admin: 'a school admin',
-      teacher: 'a teacher',
-    },
     text: `You are invited to join {{place}} on Chalkweek as {{role}}.
 
 Accept the invite:

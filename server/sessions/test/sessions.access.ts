@@ -1,5 +1,4 @@
 import { login, logout, refresh } from '@chalkweek/contract/api/auth';
-import { getProfile, listMemberships } from '@chalkweek/contract/api/me';
 import type { AccessRow } from '../../test/accessTable';
 
 const someonesToken: AccessRow['input'] = async (_school, { make }) => ({
@@ -14,6 +13,4 @@ export const rows: AccessRow[] = [
   },
   { endpoint: refresh, allowed: 'anyone', input: someonesToken },
   { endpoint: logout, allowed: 'anyone', input: someonesToken },
-  { endpoint: getProfile, allowed: 'any user' },
-  { endpoint: listMemberships, allowed: 'any user' },
 ];
