@@ -3,7 +3,10 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
+import { serverUrl } from '../api/client/serverUrl';
 import { isSection, ROUTES, SCREEN_NAMES, type ScreenName } from './routes';
+
+const SCHEME = 'chalkweek://';
 
 const pathsOf = (names: ScreenName[]) =>
   Object.fromEntries(names.map(name => [name, ROUTES[name].path]));
@@ -11,7 +14,7 @@ const pathsOf = (names: ScreenName[]) =>
 /** The addresses of `names`. Sections are tabs, inside the drawer, inside the stack's `Home`. */
 export const linkingOf = (names: ScreenName[]) =>
   ({
-    prefixes: ['chalkweek://'],
+    prefixes: [SCHEME, serverUrl()],
     config: {
       initialRouteName: 'Home',
       screens: {
@@ -37,3 +40,7 @@ const { config } = linkingOf(SCREEN_NAMES);
 
 export const pathTo = (name: ScreenName, params?: object) =>
   getPathFromState(stateOf(name, params), config);
+
+/** The address by which a browser hands a screen over to the phone app. */
+export const appLinkTo = (name: ScreenName, params?: object) =>
+  SCHEME + pathTo(name, params).slice(1);

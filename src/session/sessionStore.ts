@@ -40,7 +40,10 @@ export function createSessionStore(
 
   function admit(user: Profile, memberships: Membership[]) {
     const { account } = state.get();
-    if (account?.user.id !== user.id) {
+    const keepsEveryRole = account?.memberships.every(held =>
+      memberships.some(({ id }) => id === held.id),
+    );
+    if (account?.user.id !== user.id || !keepsEveryRole) {
       forgetReplies();
     }
     const membership =

@@ -9,12 +9,7 @@ import { useSession } from '../../session/useSession';
 import { useSignOut } from '../../session/useSignOut';
 import { sortNaturally } from '../../utils/names';
 import { EntryFrame } from './EntryFrame';
-
-const LOOKS = {
-  org_admin: { icon: 'domain', tone: 'info' },
-  school_admin: { icon: 'shield-account-outline', tone: 'primary' },
-  teacher: { icon: 'human-male-board', tone: 'success' },
-} as const;
+import { ROLE_LOOKS } from './roleLooks';
 
 const placeOf = ({ schoolName, orgName }: Membership) => schoolName ?? orgName;
 
@@ -42,7 +37,7 @@ export function RolePicker({
         {sortNaturally(memberships, placeOf).map(held => (
           <ListRow
             key={held.id}
-            {...LOOKS[held.role]}
+            {...ROLE_LOOKS[held.role]}
             title={placeOf(held)}
             subtitle={t(`common.roles.${held.role}`)}
             trailing={

@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { EmailField, PasswordField } from '../../components/fields/TextField';
 import { useApiForm } from '../../hooks/useApiForm';
 import { linkTo } from '../../navigation/linkTo';
-import { hasScreen } from '../../navigation/registry';
 import { useSession } from '../../session/useSession';
 import { EntryFrame } from './EntryFrame';
 
@@ -49,21 +48,17 @@ export function SignInForm() {
         busy={form.isSubmitting}
         onPress={form.submit}
       />
-      {hasScreen('RequestLink') && (
-        <Button
-          {...linkTo('RequestLink')}
-          variant="secondary"
-          icon="email-fast-outline"
-          label={t('signIn.requestLink')}
-        />
-      )}
-      {hasScreen('ForgotPassword') && (
-        <Button
-          {...linkTo('ForgotPassword')}
-          variant="text"
-          label={t('signIn.forgot')}
-        />
-      )}
+      <Button
+        {...linkTo('RequestLink')}
+        variant="secondary"
+        icon="email-fast-outline"
+        label={t('signIn.requestLink')}
+      />
+      <Button
+        {...linkTo('ForgotPassword')}
+        variant="text"
+        label={t('signIn.forgot')}
+      />
     </EntryFrame>
   );
 }

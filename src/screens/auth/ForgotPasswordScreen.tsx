@@ -1,0 +1,5 @@
+import { LinkRequestForm } from './LinkRequestForm';
+
+export default function ForgotPasswordScreen() {
+  return <LinkRequestForm kind="reset" />;
+}

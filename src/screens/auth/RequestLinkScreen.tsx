@@ -1,0 +1,5 @@
+import { LinkRequestForm } from './LinkRequestForm';
+
+export default function RequestLinkScreen() {
+  return <LinkRequestForm kind="magic" />;
+}
