@@ -128,6 +128,7 @@ CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"school_id" uuid NOT NULL,
+	"role" "member_role",
 	"type" "notification_type" NOT NULL,
 	"ref_id" text NOT NULL,
 	"title" text NOT NULL,
