@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import type { ScopedSchool } from '../http/access';
+import { lockSchool } from '../organisations/lockSchool';
 import type { Services } from '../services';
 import { scheduleRevisions } from './tables';
 
@@ -9,6 +10,14 @@ export interface CoverChange extends Pick<Services, 'clock' | 'settings'> {
   tx: Transaction;
   school: Omit<ScopedSchool, 'orgId'>;
 }
+
+export const changeCover = <Result>(
+  { db, clock, settings, school }: Services & Pick<CoverChange, 'school'>,
+  work: (change: CoverChange) => Promise<Result>,
+) =>
+  db.transaction(async tx =>
+    work({ tx, clock, settings, school: await lockSchool(tx, school.id) }),
+  );
 
 /** Makes these teachers' next poll read their schedule afresh. */
 export async function markSchedulesChanged(

@@ -53,7 +53,7 @@ export async function tellSubstitutes(
       text: t('notifications.sent.mail', {
         body,
         school: school.name,
-        link: `${settings.publicUrl}/my-substitutions?substitutionId=${refId}&schoolId=${school.id}`,
+        link: `${settings.publicUrl}/notifications?open=${refId}`,
       }),
     })),
   );

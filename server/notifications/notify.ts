@@ -22,6 +22,11 @@ function isIn(audience: Audience) {
     : inArray(memberships.userId, audience.userIds);
 }
 
+function roleOf(audience: Audience) {
+  if ('role' in audience) return audience.role;
+  return 'teacherIds' in audience ? 'teacher' : null;
+}
+
 /**
  * Stores a notice for each of the school's members in the audience, and returns
  * who they are. Someone who is only invited finds it when they first sign in.
@@ -45,7 +50,11 @@ export async function notify(
   await insertMany(
     tx,
     notifications,
-    recipients.map(user => ({ ...notice, userId: user.id })),
+    recipients.map(user => ({
+      ...notice,
+      role: roleOf(audience),
+      userId: user.id,
+    })),
   );
   return recipients;
 }

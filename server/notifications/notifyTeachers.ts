@@ -5,7 +5,7 @@ import { insertMany } from '../db/insertMany';
 import type { Notice } from './notify';
 import { notifications } from './tables';
 
-export type TeacherNotice = Omit<Notice, 'schoolId'> & { teacherId: string };
+type TeacherNotice = Omit<Notice, 'schoolId'> & { teacherId: string };
 
 /** Stores a different notice for each teacher. Returns those whose teacher has an account, with its address. */
 export async function notifyTeachers(
@@ -18,6 +18,7 @@ export async function notifyTeachers(
   const accounts = await tx
     .select({
       teacherId: memberships.teacherId,
+      role: memberships.role,
       userId: users.id,
       email: users.email,
     })

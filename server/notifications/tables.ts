@@ -1,16 +1,12 @@
+import { NOTIFICATION_TYPES } from '@chalkweek/contract/api/notifications';
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { owningUser } from '../accounts/tables';
+import { memberRole, owningUser } from '../accounts/tables';
 import { createdAt, randomId } from '../db/columns';
 import { owningSchool } from '../organisations/tables';
 import { owningSignIn } from '../sessions/tables';
 
-export const notificationType = pgEnum('notification_type', [
-  'substitution',
-  'publish',
-  'leave',
-  'invite',
-]);
+export const notificationType = pgEnum('notification_type', NOTIFICATION_TYPES);
 
 export const notifications = pgTable(
   'notifications',
@@ -18,6 +14,7 @@ export const notifications = pgTable(
     id: randomId(),
     userId: owningUser(),
     schoolId: owningSchool(),
+    role: memberRole(),
     type: notificationType().notNull(),
     refId: text().notNull(),
     title: text().notNull(),

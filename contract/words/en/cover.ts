@@ -25,7 +25,7 @@ export const cover = {
     noLesson:
       'This lesson does not take place on that date. The timetable may have changed.',
     datePassed: 'That day has passed, so its lessons cannot be covered.',
-    notAbsent: '{{name}} is not on leave for this lesson.',
+    notAbsent: 'This lesson needs no cover: its teacher is not on leave then.',
     alreadyCovered: '{{name}} has already been asked to cover this lesson.',
     notFree: 'That teacher is not free for this lesson. Choose another.',
     substitutionIs: {

@@ -1,0 +1,74 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { memberships } from '../accounts/tables';
+import { schoolToday } from '../clock';
+import { preparedOnce } from '../db/database';
+import { accessDenied } from '../http/refusal';
+import { unreadCountOf } from '../notifications/inbox';
+import { schools } from '../organisations/tables';
+import type { Services } from '../services';
+import { versions } from '../versions/tables';
+import { scheduleRevisions, substitutions } from './tables';
+
+/** Raise this when the schedule changes shape, so that no browser keeps an old one. */
+const FORMAT = 1;
+
+const userId = sql.placeholder('userId');
+const now = sql`${sql.placeholder('now')}::timestamptz`;
+
+/** Changes when a duty becomes completed, which no write marks. */
+const nextDutyEnd = sql<string | null>`(
+  select extract(epoch from min(${substitutions.endsAt})) from ${substitutions}
+  where ${substitutions.schoolId} = ${memberships.schoolId}
+    and ${substitutions.substituteTeacherId} = ${memberships.teacherId}
+    and ${substitutions.date} between ${now}::date - 2 and ${now}::date + 2
+    and ${substitutions.status} = 'accepted'
+    and ${substitutions.endsAt} > ${now})`;
+
+const stampQuery = preparedOnce(db =>
+  db
+    .select({
+      timezone: schools.timezone,
+      versionId: versions.id,
+      revision: scheduleRevisions.revision,
+      unread: unreadCountOf(userId),
+      nextDutyEnd,
+    })
+    .from(memberships)
+    .innerJoin(schools, eq(schools.id, memberships.schoolId))
+    .leftJoin(
+      versions,
+      and(
+        eq(versions.schoolId, schools.id),
+        sql`${versions.status} = 'published'`,
+      ),
+    )
+    .leftJoin(
+      scheduleRevisions,
+      and(
+        eq(scheduleRevisions.schoolId, schools.id),
+        eq(scheduleRevisions.teacherId, memberships.teacherId),
+      ),
+    )
+    .where(
+      and(
+        eq(memberships.userId, userId),
+        eq(memberships.schoolId, sql.placeholder('schoolId')),
+        eq(memberships.teacherId, sql.placeholder('teacherId')),
+        sql`${memberships.status} = 'active'`,
+      ),
+    )
+    .prepare('schedule_stamp'),
+);
+
+/** Checks that the user is this teacher, and gives a tag that changes whenever their schedule does. */
+export async function readScheduleStamp(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  asked: { userId: string; schoolId: string; teacherId: string },
+) {
+  const [row] = await stampQuery(db).execute({ ...asked, now: clock.now() });
+  if (!row) throw accessDenied();
+  const { timezone, versionId, revision, unread } = row;
+  const today = schoolToday(clock, row);
+  const parts = [FORMAT, today, versionId, revision, unread, row.nextDutyEnd];
+  return { timezone, unread, etag: `W/"${parts.join('_')}"` };
+}
