@@ -16,6 +16,8 @@ export const errorSchema = z.object({
   reason: z.string(),
   /** On a 422: a message for each field at fault, by a path like `slots.2.end`. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** On a 422 about stored data, such as a draft's broken rules: each in a sentence. */
+  problems: z.array(z.string()).optional(),
   /** On a 409 for a stale `updatedAt`: the row as the server has it. */
   current: z.unknown().optional(),
 });

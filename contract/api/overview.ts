@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
-import { SCHOOL_READERS, schoolParams } from './common';
+import {
+  dateSchema,
+  SCHOOL_READERS,
+  schoolParams,
+  timestampSchema,
+} from './common';
 
 const workloadSchema = z.object({
   teacherId: z.string(),
@@ -11,6 +16,44 @@ const workloadSchema = z.object({
   maximum: z.int(),
   /** In per cent. It passes 100 where the maximum was lowered after publishing. */
   utilisation: z.int(),
+});
+
+const versionLabelSchema = z.object({ id: z.uuid(), number: z.int() });
+
+export const overviewSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  timezone: z.string(),
+  today: dateSchema,
+  counts: z.object({
+    /** School days that have periods. */
+    timings: z.int(),
+    subjects: z.int(),
+    classes: z.int(),
+    teachers: z.int(),
+    requirements: z.int(),
+  }),
+  /** The teachers' mean, in per cent. Null until a version is published. */
+  utilisation: z.int().nullable(),
+  onLeaveToday: z.int(),
+  /** Lessons from today on that need a substitute. */
+  uncovered: z.int(),
+  firstUncoveredDate: dateSchema.nullable(),
+  leaveRequests: z.int(),
+  published: versionLabelSchema
+    .extend({ publishedAt: timestampSchema, startDate: dateSchema })
+    .nullable(),
+  /** The newest draft, if it is newer than the published version. */
+  draft: versionLabelSchema.nullable(),
+});
+
+export const getOverview = endpoint({
+  method: 'GET',
+  path: '/schools/:schoolId/overview',
+  summary: "Read a school's key figures",
+  access: SCHOOL_READERS,
+  params: schoolParams,
+  reply: overviewSchema,
 });
 
 export const listWorkloads = endpoint({
@@ -26,4 +69,5 @@ export const listWorkloads = endpoint({
   }),
 });
 
+export type Overview = z.infer<typeof overviewSchema>;
 export type Workload = z.infer<typeof workloadSchema>;

@@ -1,11 +1,9 @@
 import { and, count, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { teachers } from '../setup/tables';
+import { isPublishedIn } from '../versions/published';
 import { lessons, versions } from '../versions/tables';
 import { utilisationOf } from './utilisation';
-
-export const isPublishedIn = (schoolIds: string[]) =>
-  and(inArray(versions.schoolId, schoolIds), eq(versions.status, 'published'));
 
 /** Today's teachers of these schools, with their periods in the published version. */
 export async function loadWorkloads(db: Queryable, schoolIds: string[]) {

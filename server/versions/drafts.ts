@@ -4,7 +4,7 @@ import { eq, max } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { conflict } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
-import { addLessons, type VersionKey } from './lessons';
+import { addLessons, loadLessons, type VersionKey } from './lessons';
 import { loadVersionSummary } from './read';
 import { versions } from './tables';
 
@@ -53,4 +53,27 @@ export async function beginDraftEdit(
     .where(eq(versions.id, key.id))
     .returning(stamp);
   return draft;
+}
+
+export async function copyAsDraft(
+  tx: Transaction,
+  key: VersionKey,
+  createdBy: string,
+) {
+  const { schoolId } = key;
+  await lockSchool(tx, schoolId);
+  const { number } = await loadVersionSummary(tx, key);
+  const draft = await createDraft(
+    tx,
+    { schoolId, createdBy, note: t('versions.copyOf', { number }) },
+    await loadLessons(tx, key.id),
+  );
+  return loadVersionSummary(tx, draft);
+}
+
+export async function removeDraft(tx: Transaction, key: VersionKey) {
+  await lockSchool(tx, key.schoolId);
+  const { status } = await loadVersionSummary(tx, key);
+  if (status !== 'draft') throw conflict(t('versions.refused.kept'));
+  await tx.delete(versions).where(eq(versions.id, key.id));
 }

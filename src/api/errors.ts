@@ -21,6 +21,8 @@ export class ApiError extends UserError {
   readonly status: number | Silence;
   /** On a 422: a message for each field at fault. */
   readonly fields: Record<string, string>;
+  /** On a 422 about stored data: each fault in a sentence. */
+  readonly problems: string[];
   /** On a 409 for a stale copy: the row as the server has it. */
   readonly current: unknown;
 
@@ -28,6 +30,7 @@ export class ApiError extends UserError {
     super(describe(status, body));
     this.status = status;
     this.fields = body?.fields ?? {};
+    this.problems = body?.problems ?? [];
     this.current = body?.current;
   }
 }

@@ -1,1 +1,80 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  figures: {
+    onLeave: 'Teachers on leave today',
+    uncovered: 'Open substitutions',
+    utilisation: 'Average utilisation',
+    percent: '{{value}}%',
+    unknown: '–',
+    noTimetable: 'None yet',
+    timetable: 'Timetable',
+    draft: 'Timetable version {{number}}',
+    published: 'Timetable version {{number}}, from {{date}}',
+  },
+
+  waiting: {
+    title: 'Waiting for you',
+    uncovered_one: '1 lesson needs a substitute',
+    uncovered_other: '{{count}} lessons need a substitute',
+    fromToday: 'Starting today',
+    fromDate: 'Starting {{date}}',
+    requests_one: '1 leave request',
+    requests_other: '{{count}} leave requests',
+    requestsHint: 'Approve or reject',
+    draft: 'Version {{number}} is still a draft',
+    draftHint: 'Teachers see it once you publish it',
+  },
+
+  quickActions: 'Quick actions',
+  recordLeave: 'Record leave',
+  generate: 'Generate',
+  invite: 'Invite',
+  versions: 'Versions',
+  teachers: 'Teachers',
+  constraints: 'Constraints',
+
+  checklist: {
+    title: 'Set up your school',
+    progress: '{{done}} of {{total}} done',
+    done: 'Done',
+    next: 'Next',
+    steps: {
+      timings: {
+        title: 'Periods and timings',
+        hint: 'When each period and break starts and ends',
+        count_one: '1 school day',
+        count_other: '{{count}} school days',
+      },
+      subjects: {
+        title: 'Subjects',
+        hint: 'What is taught',
+        count_one: '1 subject',
+        count_other: '{{count}} subjects',
+      },
+      classes: {
+        title: 'Classes',
+        hint: 'The groups that need a timetable',
+        count_one: '1 class',
+        count_other: '{{count}} classes',
+      },
+      teachers: {
+        title: 'Teachers',
+        hint: 'Who teaches, and when they are free',
+        count_one: '1 teacher',
+        count_other: '{{count}} teachers',
+      },
+      requirements: {
+        title: 'Curriculum',
+        hint: 'How many periods of each subject a class has',
+        count_one: '1 requirement',
+        count_other: '{{count}} requirements',
+      },
+    },
+    generate: 'Generate a timetable',
+    generateHint: 'A clash-free draft, ready to check and publish',
+    importTitle: 'Have it in a file already?',
+    sheet: 'Import a spreadsheet',
+    sheetHint: 'Subjects, classes, teachers and curriculum, from CSV or XLSX',
+    schoolFile: 'Import a school file',
+    schoolFileHint: 'A whole set-up, as Chalkweek exports it',
+  },
+} as const;

@@ -1,1 +1,86 @@
-export const versions = {} as const;
+export const versions = {
+  name: 'Version {{number}}',
+  copyOf: 'Copy of version {{number}}',
+  statuses: { draft: 'Draft', published: 'Published', archived: 'Archived' },
+  made: '{{author}} · {{when}}',
+  publishedFrom: 'Published {{when}}, from {{date}}',
+  inUse: 'In use today',
+  emptyTitle: 'No timetable yet',
+  emptyMessage:
+    'Generate one, and every draft and published version will be listed here.',
+  generate: 'Generate',
+
+  actions: {
+    more: 'More',
+    moreFor: 'Actions for version {{number}}',
+    publish: 'Publish',
+    publishHint: 'Make this the timetable that teachers see.',
+    republish: 'Publish again',
+    republishHint: 'Bring it back under a new number.',
+    duplicate: 'Duplicate',
+    duplicateHint: 'Make a draft copy to edit.',
+    repair: 'Repair',
+    repairHint:
+      'Make a draft that fits today’s set-up and moves as few lessons as it can.',
+    improve: 'Keep improving',
+    improveHint: 'Search on for a better spread. Only locked lessons stay put.',
+    print: 'Print',
+    printHint: 'A week to a page, for classes, teachers or rooms.',
+    csv: 'Export CSV',
+    csvHint: 'A row for each lesson, for a spreadsheet.',
+    delete: 'Delete draft',
+  },
+  duplicated: 'Version {{number}} is ready to edit',
+  exported: 'Version {{number}} exported',
+  deleteTitle: 'Delete version {{number}}?',
+  deleteMessage: 'The draft and its edits cannot be brought back.',
+  deleted: 'Version {{number}} deleted',
+
+  publish: {
+    title: 'Publish version {{number}}',
+    startDate: 'Starts on',
+    startHint: 'Earlier dates keep their timetable and their cover.',
+    note: 'Note',
+    noteHint: 'Teachers read this in their notification.',
+    notifies: 'Every teacher who has been invited is notified.',
+    replaces:
+      'Version {{number}} will be archived. From the start date, cover that no longer fits is cancelled.',
+    done: 'Version {{number}} published',
+  },
+  notice: {
+    title: 'A new timetable is published',
+    body: 'It starts on {{date}}.',
+  },
+  refused: {
+    broken_one: 'This timetable breaks a rule, so it cannot be published.',
+    broken_other:
+      'This timetable breaks {{count}} rules, so it cannot be published.',
+    empty: 'This timetable has no lessons to publish.',
+    published: 'Version {{number}} is already published.',
+    past: 'Choose {{today}} or later. Past days keep their timetable.',
+    farAhead: 'Choose a date within a year from today.',
+    kept: 'Only a draft can be deleted. Published versions are kept.',
+  },
+
+  print: {
+    title: 'Print version {{number}}',
+    weeksOf: 'Print the weeks of',
+    views: { class: 'Classes', teacher: 'Teachers', room: 'Rooms' },
+    all: { class: 'All classes', teacher: 'All teachers', room: 'All rooms' },
+    allHint: '“All” leaves out those that have no lessons.',
+    pages_one: 'Print 1 page',
+    pages_other: 'Print {{count}} pages',
+    from: 'From {{date}}',
+  },
+  csv: {
+    day: 'Day',
+    period: 'Period',
+    start: 'Start',
+    end: 'End',
+    class: 'Class',
+    subject: 'Subject',
+    teacher: 'Teacher',
+    room: 'Room',
+    linked: 'Linked classes',
+  },
+} as const;
