@@ -28,6 +28,18 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** A chart's lines, each at a contrast of 3 on white. */
+export const seriesColours = [
+  colours.primary,
+  '#D97706',
+  '#0D9488',
+  '#DB2777',
+  '#0284C7',
+  '#4D7C0F',
+  '#9333EA',
+  '#475569',
+] as const;
+
 export const space = { xs: 6, sm: 10, md: 14, lg: 20, xl: 28 } as const;
 export type Space = keyof typeof space;
 
