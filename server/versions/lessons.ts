@@ -1,6 +1,6 @@
 import type { StoredLesson } from '@chalkweek/contract/api/versions';
 import type { Lesson } from '@chalkweek/contract/timetable';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { insertMany } from '../db/insertMany';
 import { lessons } from './tables';
@@ -55,6 +55,14 @@ export const addLessons = (
       roomId: lesson.roomId,
       locked: lesson.locked ?? false,
     })),
+  );
+
+export const removeLessons = (tx: Transaction, removed: StoredLesson[]) =>
+  tx.delete(lessons).where(
+    inArray(
+      lessons.id,
+      removed.map(({ id }) => id),
+    ),
   );
 
 export async function replaceLessons(
