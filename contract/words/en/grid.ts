@@ -61,7 +61,7 @@ export const grid = {
     better: 'Better',
     same: 'Same',
     worse: 'Worse',
-    chain: 'With more moves',
+    chain: 'More moves',
     refused: 'Blocked',
   },
   hint: {
@@ -70,16 +70,14 @@ export const grid = {
   },
   lesson: {
     together: '{{lesson}} and {{count}} more',
-    double: 'Double period',
-    details: 'Details',
+    double: '{{lesson}} (double)',
+    noRoom: 'No room',
     change: 'Teacher & room',
     lock: 'Lock',
     unlock: 'Unlock',
-    park: 'Park in tray',
+    park: 'Park',
     putDown: 'Put down',
     weekOf: 'Week of {{name}}',
-    teacherFor: 'Teacher for {{lesson}}',
-    roomFor: 'Room for {{lesson}}',
     teacherNote:
       'A new teacher takes all its periods. If the curriculum names the teacher, it changes too.',
     fits: 'Free',
@@ -88,17 +86,17 @@ export const grid = {
   },
   tray: {
     title: 'Tray',
-    item_one: '{{lesson}}, 1 to place',
-    item_other: '{{lesson}}, {{count}} to place',
-    double: '{{lesson}} (double)',
+    item_one: '{{lesson}}',
+    item_other: '{{lesson}} × {{count}}',
   },
   chain: {
-    offer: 'It works in {{count}} moves',
     step: '{{lesson}}: {{from}} → {{to}}',
     accept: 'Make {{count}} moves',
-    better: 'score better by {{points}}',
-    same: 'same score',
-    worse: 'score worse by {{points}}',
+    better:
+      'It works in {{count}} moves, and the score gets better by {{points}}',
+    same: 'It works in {{count}} moves, and the score stays the same',
+    worse:
+      'It works in {{count}} moves, but the score gets worse by {{points}}',
   },
   done: {
     moved: 'Moved {{lesson}} to {{time}}',
@@ -107,7 +105,7 @@ export const grid = {
     parked: 'Took {{lesson}} off the timetable',
     locked: 'Locked {{lesson}}',
     unlocked: 'Unlocked {{lesson}}',
-    room: '{{lesson}} is now in {{room}}',
+    room: 'Changed the room of {{lesson}}: {{room}}',
     teacher: '{{teacher}} now teaches {{lesson}}',
     removed: 'Removed the lessons that left the curriculum',
     undone: 'Undone: {{action}}',
@@ -118,6 +116,7 @@ export const grid = {
     stale:
       'Someone else has just changed these lessons, so your edit was not saved.',
     unstaffed: 'Nobody teaches {{lesson}} yet. Choose its teacher first.',
-    undo: 'This cannot be undone: {{reason}}',
+    changedSince: 'Someone else has changed these lessons since',
+    undo: 'This cannot be undone. {{reason}}',
   },
 } as const;

@@ -17,7 +17,7 @@ interface Props {
 }
 
 export const WeekHead = ({ days, compact }: Omit<Props, 'cellAt'>) => (
-  <View style={[styles.row, styles.head]}>
+  <View style={styles.row}>
     {days.map(({ weekday, note, isToday }) => (
       <View
         key={weekday}
@@ -84,7 +84,6 @@ const GUTTER = 4;
 const styles = StyleSheet.create({
   table: { gap: GUTTER },
   row: { flexDirection: 'row', gap: GUTTER },
-  head: { paddingBottom: GUTTER },
   column: { flex: 1, justifyContent: 'center' },
   day: { paddingVertical: space.xs, borderRadius: radii.sm },
   today: { backgroundColor: colours.tint },

@@ -28,7 +28,7 @@ export function CellFrame({
   const tone = cell.mark && tones[cell.mark.tone];
   const ink = tone?.ink ?? colours.primary;
   const look = [
-    surfaces.card,
+    styles.frame,
     style,
     cell.lessons.length === 0 && styles.empty,
     (cell.unavailable || cell.dimmed) && styles.closed,
@@ -86,6 +86,7 @@ export const Flags = ({ mark, locked }: Pick<WeekCell, 'mark' | 'locked'>) =>
   ) : null;
 
 const styles = StyleSheet.create({
+  frame: { ...surfaces.card, pointerEvents: 'box-only' },
   empty: { backgroundColor: colours.page, borderStyle: 'dashed' },
   closed: { backgroundColor: colours.sunken, borderColor: colours.sunken },
   outlined: { borderStyle: 'solid' },

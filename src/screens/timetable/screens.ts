@@ -1,3 +1,8 @@
+import { lazy } from 'react';
 import type { Feature } from '../../navigation/feature';
 
-export const timetable: Feature = { screens: {} };
+const GridScreen = lazy(() => import('./GridScreen'));
+
+export const timetable: Feature = {
+  screens: { Grid: GridScreen, SchoolGrid: GridScreen },
+};

@@ -1,0 +1,114 @@
+import type { Version } from '@chalkweek/contract/api/versions';
+import { groupBy } from '@chalkweek/contract/collections';
+import type { Time } from '@chalkweek/contract/school';
+import type { Lesson } from '@chalkweek/contract/timetable';
+import { classIdsIn, indexTimetable } from '@chalkweek/engine/edit/timetable';
+import { namesOf } from '@chalkweek/engine/names';
+import {
+  type Closable,
+  indexSchool,
+  timeKey,
+} from '@chalkweek/engine/schoolIndex';
+import { useMemo, useState } from 'react';
+import { daysOf } from '../../components/week/days';
+import type { WeekCell, WeekLesson } from '../../components/week/types';
+import { useScreenParams } from '../../navigation/useScreenParams';
+import { colours } from '../../theme/tokens';
+import { sortNaturally } from '../../utils/names';
+
+export const VIEWS = ['class', 'teacher', 'room'] as const;
+export type GridView = (typeof VIEWS)[number];
+const TABLES = {
+  class: 'classes',
+  teacher: 'teachers',
+  room: 'rooms',
+} as const;
+
+type Owner = Closable & { id: string; name: string; isCombination?: boolean };
+
+export type Grid = ReturnType<typeof useGrid>;
+
+/** A version as seen by the class, teacher or room in the screen's address. */
+export function useGrid({ school, lessons }: Version) {
+  const [params, setParams] = useScreenParams<'Grid'>();
+  const view = VIEWS.find(name => name === params.view) ?? 'class';
+  const [weekday, setWeekday] = useState<number>();
+  const index = useMemo(() => indexSchool(school), [school]);
+  const timetable = useMemo(
+    () => indexTimetable(index, lessons),
+    [index, lessons],
+  );
+  const owners = useMemo(
+    () =>
+      sortNaturally<Owner>(school[TABLES[view]], row => row.name).filter(
+        row => !row.isCombination,
+      ),
+    [school, view],
+  );
+  const owner = owners.find(({ id }) => id === params.id) ?? owners.at(0);
+  const shown = useMemo(
+    () => (owner ? timetable.of(TABLES[view], owner.id) : []),
+    [timetable, view, owner],
+  );
+  const byTime = groupBy(shown, timeKey);
+  const shownAt = (time: Time) => byTime.get(timeKey(time)) ?? [];
+  const names = namesOf(index);
+
+  function describe({ requirementId, teacherId, roomId }: Lesson): WeekLesson {
+    const requirement = index.requirements.get(requirementId);
+    const subject = requirement && index.subjects.get(requirement.subjectId);
+    const group = requirement && names.class(requirement.classId);
+    const teacher = names.teacher(teacherId);
+    const room = roomId && names.room(roomId);
+    const combination = requirement?.classId === owner?.id ? undefined : group;
+    return {
+      title: names.subjectOf(requirementId),
+      code: subject?.code,
+      colour: subject?.colour ?? colours.outline,
+      details: {
+        class: [teacher, room, combination],
+        teacher: [group, room],
+        room: [group, teacher],
+      }[view],
+    };
+  }
+
+  /** Goes to a week that has this lesson, staying on this one if it does. */
+  function follow(lesson: Lesson, to: GridView = view) {
+    const ids = {
+      class: classIdsIn(index, lesson),
+      teacher: [lesson.teacherId],
+      room: [
+        lesson.roomId ??
+          index.requirements.get(lesson.requirementId)?.roomIds?.[0],
+      ],
+    }[to];
+    if (to !== view || !ids.some(id => id === owner?.id)) {
+      setParams({ view: to, id: ids[0] });
+    }
+  }
+
+  return {
+    index,
+    names,
+    timetable,
+    days: daysOf(school),
+    /** The day on show, where there is room for only one. */
+    weekday,
+    setWeekday,
+    view,
+    owners,
+    owner,
+    shown,
+    shownAt,
+    describe,
+    follow,
+    show: (to: GridView, id?: string) => setParams({ view: to, id }),
+    periodsOf: (id: string) =>
+      new Set(timetable.of(TABLES[view], id).map(timeKey)).size,
+    cellAt: (time: Time): WeekCell => ({
+      lessons: shownAt(time).map(describe),
+      unavailable: owner && index.isUnavailable(owner, time),
+    }),
+  };
+}
