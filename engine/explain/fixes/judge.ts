@@ -1,0 +1,63 @@
+import type { School } from '@chalkweek/contract/school';
+import { applyChanges } from '../../changes';
+import type { SchoolIndex } from '../../schoolIndex';
+import { shortfallOf, type Conflict } from '../conflict';
+import { uncoveredTimes } from '../counting/cover';
+import { modelOf } from '../model';
+import type { Problem } from '../problems';
+import { quickConflicts, remainsOf } from '../provers';
+import { subSchool } from '../subSchool';
+import { isPast, quickTry, type Effort } from '../trial';
+import { changesOf, type Step } from './edits';
+
+export type Test = (steps: Step[]) => boolean;
+
+const isWithin = (found: Conflict, known: Conflict) =>
+  found.kind === known.kind &&
+  shortfallOf(found) <= shortfallOf(known) &&
+  found.requirementIds.every(id => known.requirementIds.includes(id));
+
+/** What counting can prove about the teachers, classes and rooms of some requirements. */
+function conflictsAround(school: School, requirementIds: Set<string>) {
+  const model = modelOf(school);
+  const own = new Set(
+    model.units.filter(unit => requirementIds.has(unit.members[0].id)),
+  );
+  const resources = model.resources.filter(({ units }) =>
+    units.some(unit => own.has(unit)),
+  );
+  const found = quickConflicts({ ...model, resources });
+  return found.length > 0 ? found : uncoveredTimes(model);
+}
+
+/** Tests of a fix, each made on a copy of the school. After the deadline all of them fail. */
+export function judgeOf(
+  index: SchoolIndex,
+  problem: Problem,
+  known: Conflict[],
+  effort: Effort,
+) {
+  const { requirements } = subSchool(index, problem.requirementIds);
+  const ownIds = new Set(requirements.map(row => row.id));
+  const part = (steps: Step[]) =>
+    applyChanges({ ...index.school, requirements }, changesOf(steps));
+  const partFits: Test = steps => quickTry(part(steps), effort).complete;
+  const isTangle = problem.proofs[0].kind === 'tangle';
+
+  const removes: Test = steps =>
+    !isPast(effort.deadline) &&
+    (isTangle
+      ? partFits(steps)
+      : remainsOf(problem.proofs, modelOf(part(steps))).length === 0);
+
+  const addsNoConflict: Test = steps =>
+    conflictsAround(applyChanges(index.school, changesOf(steps)), ownIds)
+      .filter(found => found.requirementIds.some(id => ownIds.has(id)))
+      .every(found => known.some(conflict => isWithin(found, conflict)));
+
+  /** The problem is gone, nothing has taken its place, and its lessons have a timetable. */
+  const cures: Test = steps =>
+    removes(steps) && addsNoConflict(steps) && (isTangle || partFits(steps));
+
+  return { removes, cures };
+}
