@@ -8,6 +8,7 @@ import swagger from '@fastify/swagger';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { FEATURES } from './features';
+import { serveAppLinks } from './http/appLinks';
 import { handleError } from './http/errorHandler';
 import { notFound } from './http/refusal';
 import { compileSerializer, compileValidator } from './http/validation';
@@ -69,6 +70,7 @@ export function buildApp(
   });
   app.register(compress, { globalDecompression: false });
   app.register(serveApi, { prefix: '/api' });
+  serveAppLinks(app);
   if (webRoot) serveWebApp(app, webRoot);
   else app.setNotFoundHandler(refuseUnknownPath);
   return app;

@@ -22,6 +22,17 @@ const environmentSchema = z
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUSTED_PROXIES: z.string().optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'Set it to a team id like A1B2C3D4E5')
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .regex(
+        /^([A-F\d]{2}:){31}[A-F\d]{2}$/,
+        'Set it to a fingerprint as keytool prints it',
+      )
+      .optional(),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
@@ -38,6 +49,8 @@ const environmentSchema = z
     port: env.PORT,
     /** Addresses or ranges, between commas, whose X-Forwarded-For is believed. */
     trustedProxies: env.TRUSTED_PROXIES,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidFingerprint: env.ANDROID_CERT_SHA256,
     logLevel: env.LOG_LEVEL,
     /** How many schools one worker generates for at once. */
     generationRuns: env.GENERATION_RUNS,
