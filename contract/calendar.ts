@@ -24,6 +24,9 @@ export const weekdayOf = (date: string) => day(date).isoWeekday();
 /** "Mon 4 Jan 2027" */
 export const formatDate = (date: string) => day(date).format('ddd D MMM YYYY');
 
+/** "4 Jan" */
+export const formatDayAndMonth = (date: string) => day(date).format('D MMM');
+
 /** Monday, unless a run of school days goes through Sunday: then that run's first. */
 export function firstWeekday(weekDays: readonly number[]) {
   let lastDayOff = SUNDAY;

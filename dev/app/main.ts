@@ -1,4 +1,7 @@
 import { createServices } from '../../src/api/createServices';
 import { mountApp } from '../../web/mountApp';
+import { createPollingPush } from './pollingPush';
 
-mountApp(createServices());
+const services = createServices();
+
+mountApp({ ...services, push: createPollingPush(services.api) });

@@ -39,6 +39,7 @@ export type ScreenParams = {
   Cover: {
     date?: string;
     filter?: 'active' | 'completed' | 'cancelled';
+    view?: 'leave';
     leaveId?: string;
     substitutionId?: string;
     teacherId?: string;
@@ -55,7 +56,8 @@ export type ScreenParams = {
   SchoolDetail: { schoolId: string };
   SchoolGrid: GridParams & { schoolId: string };
 
-  Notifications: NoParams;
+  /** `open` goes on to what the latest notification with that `refId` is about. */
+  Notifications: { open?: string };
   Profile: NoParams;
   NotFound: NoParams;
 };

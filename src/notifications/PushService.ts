@@ -1,7 +1,7 @@
 export interface PushMessage {
   title: string;
   body: string;
-  /** The notification's `id`, `type`, `refId` and `schoolId`, as push providers carry them. */
+  /** The notification's `id`, `type`, `refId`, `schoolId` and any `role`, as push providers carry them. */
   data: Record<string, string>;
 }
 

@@ -1,4 +1,18 @@
 export const notifications = {
+  bell: 'Notifications, {{count}} unread',
+  unread: 'New',
+  open: 'Open',
+  markAll: 'Mark all as read',
+  none: 'No notifications',
+  noneHint: 'News of timetables, leave and substitutions appears here.',
+  push: {
+    label: 'Push notifications',
+    hint: 'Alerts on this device about substitutions, leave and new timetables.',
+    refused:
+      'Notifications are blocked on this device. Allow them for Chalkweek in its settings. You still find everything under the bell.',
+    missing:
+      'This build has no push service. You find everything under the bell, and cover requests also come by e-mail.',
+  },
   sent: {
     coverAsked: {
       title: 'Can you cover {{course}}?',

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { linkTo } from '../../navigation/linkTo';
 import { useMembership, useSession } from '../../session/useSession';
 import { useSignOut } from '../../session/useSignOut';
+import { PushToggle } from '../notifications/PushToggle';
 import { NameSheet } from './NameSheet';
 
 function ChangePassword({ email }: { email: string }) {
@@ -76,6 +77,7 @@ export default function ProfileScreen() {
           />
         </Row>
       </Card>
+      <PushToggle />
       <Section title={t('accounts.profile.account')}>
         {memberships.length > 1 && (
           <ListRow

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { colours } from '../../theme/tokens';
+
+/** A card that is outlined when a notification led to it. */
+export const LinkedCard = (props: {
+  isLinked?: boolean;
+  children: ReactNode;
+}) => <Card style={props.isLinked && styles.linked}>{props.children}</Card>;
+
+/** Puts the row that a notification led to at the top. */
+export const linkedFirst = <Item extends { id: string }>(
+  items: Item[],
+  linkedId?: string,
+) => [
+  ...items.filter(({ id }) => id === linkedId),
+  ...items.filter(({ id }) => id !== linkedId),
+];
+
+const styles = StyleSheet.create({
+  linked: {
+    borderColor: colours.primary,
+    boxShadow: `0 0 0 1px ${colours.primary}`,
+  },
+});
