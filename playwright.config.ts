@@ -31,6 +31,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     viewport: { width: 1280, height: 800 },
+    // One would hide requests from `route`. The offline tests allow it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
