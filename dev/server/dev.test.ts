@@ -3,6 +3,7 @@ import { listMemberships } from '@chalkweek/contract/api/me';
 import { validate } from '@chalkweek/engine/validate';
 import { fastify } from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
+import { leaves, substitutions } from '../../server/cover/tables';
 import { schools } from '../../server/organisations/tables';
 import { clientOf } from '../../server/test/client';
 import { createTestDatabase } from '../../server/test/database';
@@ -26,6 +27,20 @@ test('two of the three demo schools have a valid, published timetable', async ()
   for (const version of stored) {
     const { school, lessons } = await loadVersion(db, version);
     expect(validate(school, lessons).violations).toEqual([]);
+  }
+});
+
+test('those two have weeks of leave and cover, and something left to answer', async () => {
+  const leave = await db.select().from(leaves);
+  const covers = await db.select().from(substitutions);
+  for (const { schoolId } of await db.select().from(versions)) {
+    const count = (rows, status) =>
+      rows.filter(row => row.schoolId === schoolId && row.status === status)
+        .length;
+    expect(count(leave, 'approved')).toBeGreaterThan(10);
+    expect(count(leave, 'requested')).toBeGreaterThan(0);
+    expect(count(covers, 'accepted')).toBeGreaterThan(10);
+    expect(count(covers, 'proposed')).toBeGreaterThan(0);
   }
 });
 

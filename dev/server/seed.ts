@@ -14,6 +14,7 @@ import {
   type Post,
 } from '../../server/test/records';
 import { academy } from './demo/academy';
+import { addDemoCover } from './demo/cover';
 import { teacherIdOf } from './demo/curriculum';
 import { junior } from './demo/junior';
 import { DEMO_PASSWORD, type DemoSchool, LOGINS } from './demo/logins';
@@ -21,7 +22,7 @@ import { DEMO_PASSWORD, type DemoSchool, LOGINS } from './demo/logins';
 const WEEKS_SINCE_PUBLISHING = 8;
 
 /** Fills an empty database with the demo organisation, and leaves any other alone. */
-export async function seed({ db, clock }: Services) {
+export async function seed({ db, clock, settings }: Services) {
   if (await db.$count(organisations)) return;
 
   await db.transaction(async tx => {
@@ -52,6 +53,13 @@ export async function seed({ db, clock }: Services) {
           .startOf('isoWeek')
           .format('YYYY-MM-DD'),
       });
+      await addDemoCover(
+        { tx, clock, settings, school: { ...school, id: schoolIds[key] } },
+        school.teachers.map(({ id }) => id),
+        LOGINS.filter(({ teachesAt }) => teachesAt === key).map(
+          ({ displayName }) => teacherIdOf(displayName),
+        ),
+      );
     }
   });
 }
