@@ -1,4 +1,4 @@
-import { listWorkloads } from '@chalkweek/contract/api/overview';
+import { getOverview, listWorkloads } from '@chalkweek/contract/api/overview';
 import type { ReplyOf } from '@chalkweek/contract/endpoint';
 import { useSchoolId } from '../session/useSession';
 import { useApiQuery } from './useApiQuery';
@@ -15,3 +15,6 @@ export const useWorkloads = () =>
     { params: { schoolId: useSchoolId() } },
     { select: withLookup },
   );
+
+export const useOverview = () =>
+  useApiQuery(getOverview, { params: { schoolId: useSchoolId() } });

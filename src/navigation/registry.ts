@@ -7,6 +7,7 @@ import { notifications } from '../screens/notifications/screens';
 import { organisation } from '../screens/organisation/screens';
 import { setup } from '../screens/setup/screens';
 import { timetable } from '../screens/timetable/screens';
+import { versions } from '../screens/versions/screens';
 import type { ScreenName } from './routes';
 
 export const FEATURES = [
@@ -19,6 +20,7 @@ export const FEATURES = [
   organisation,
   setup,
   timetable,
+  versions,
 ];
 
 export const componentOf = (name: ScreenName) =>

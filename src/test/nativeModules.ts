@@ -18,6 +18,12 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: jest.fn(),
+  isErrorWithCode: error => 'code' in error,
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
+}));
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-file-access', () => ({
   Dirs: { CacheDir: '/cache' },
   FileSystem: { writeFile: jest.fn(), unlink: jest.fn() },

@@ -22,20 +22,18 @@ export const dashboard = {
     requestsHint: 'Approve or reject',
     draft: 'Version {{number}} is still a draft',
     draftHint: 'Teachers see it once you publish it',
+    generate: 'Make your first timetable',
+    generateHint: 'The set-up has all its parts',
   },
 
   quickActions: 'Quick actions',
   recordLeave: 'Record leave',
   generate: 'Generate',
   invite: 'Invite',
-  versions: 'Versions',
-  teachers: 'Teachers',
-  constraints: 'Constraints',
 
   checklist: {
     title: 'Set up your school',
     progress: '{{done}} of {{total}} done',
-    done: 'Done',
     next: 'Next',
     steps: {
       timings: {
@@ -69,8 +67,6 @@ export const dashboard = {
         count_other: '{{count}} requirements',
       },
     },
-    generate: 'Generate a timetable',
-    generateHint: 'A clash-free draft, ready to check and publish',
     importTitle: 'Have it in a file already?',
     sheet: 'Import a spreadsheet',
     sheetHint: 'Subjects, classes, teachers and curriculum, from CSV or XLSX',

@@ -41,6 +41,7 @@ export const organisation = {
   detail: {
     readOnly: 'Read-only · {{timezone}}',
     timetable: 'Open timetable',
+    timetableHint: 'By class, teacher or room',
     teachers: 'Teachers',
     search: 'Search teachers',
     noTeachers: 'The school has not added its teachers yet.',

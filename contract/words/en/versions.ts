@@ -1,9 +1,10 @@
 export const versions = {
   name: 'Version {{number}}',
   copyOf: 'Copy of version {{number}}',
+  documentName: '{{school}} timetable, version {{number}}',
   statuses: { draft: 'Draft', published: 'Published', archived: 'Archived' },
   made: '{{author}} · {{when}}',
-  publishedFrom: 'Published {{when}}, from {{date}}',
+  from: 'From {{date}}',
   inUse: 'In use today',
   emptyTitle: 'No timetable yet',
   emptyMessage:
@@ -29,6 +30,7 @@ export const versions = {
     csv: 'Export CSV',
     csvHint: 'A row for each lesson, for a spreadsheet.',
     delete: 'Delete draft',
+    deleteHint: 'Remove it for good.',
   },
   duplicated: 'Version {{number}} is ready to edit',
   exported: 'Version {{number}} exported',
@@ -45,6 +47,7 @@ export const versions = {
     notifies: 'Every teacher who has been invited is notified.',
     replaces:
       'Version {{number}} will be archived. From the start date, cover that no longer fits is cancelled.',
+    broken: 'Broken rules',
     done: 'Version {{number}} published',
   },
   notice: {
@@ -70,7 +73,7 @@ export const versions = {
     allHint: '“All” leaves out those that have no lessons.',
     pages_one: 'Print 1 page',
     pages_other: 'Print {{count}} pages',
-    from: 'From {{date}}',
+    noViewer: 'Install an app that opens PDF files, then print again.',
   },
   csv: {
     day: 'Day',

@@ -1,3 +1,8 @@
+import { lazy } from 'react';
 import type { Feature } from '../../navigation/feature';
 
-export const dashboard: Feature = { screens: {} };
+export const dashboard: Feature = {
+  screens: {
+    Dashboard: lazy(() => import('./DashboardScreen')),
+  },
+};
