@@ -8,6 +8,7 @@ import {
   schoolParams,
   timestampSchema,
 } from './common';
+import { setupCountsSchema } from './schoolFile';
 import { GENERATION_MODES } from './versions';
 
 export const GENERATION_LIMIT_SECONDS = 120;
@@ -30,6 +31,8 @@ export const generationJobSchema = z.object({
   status: z.enum(JOB_STATUSES),
   /** The share of the time limit that is used, and 100 once the job has ended. */
   progress: z.int().min(0).max(100),
+  /** The revision of the set-up that the run read. */
+  setupRevision: z.int().nullable(),
   /** The draft, from the moment there is a valid timetable. */
   versionId: z.uuid().nullable(),
   /** The best so far. */
@@ -54,13 +57,9 @@ export const getPrecheck = endpoint({
   access: SCHOOL_READERS,
   params: schoolParams,
   reply: precheckSchema.extend({
-    counts: z.object({
-      classes: z.int(),
-      teachers: z.int(),
-      rooms: z.int(),
-      requirements: z.int(),
-      periods: z.int(),
-    }),
+    counts: setupCountsSchema,
+    /** Rises with every change to the set-up. */
+    setupRevision: z.int(),
   }),
 });
 
@@ -134,6 +133,7 @@ export const applyFix = endpoint({
   reply: generationJobSchema,
 });
 
+export type SetupCheck = z.infer<typeof getPrecheck.reply>;
 export type GenerationJob = z.infer<typeof generationJobSchema>;
 
 export const isUnderWay = ({ status }: Pick<GenerationJob, 'status'>) =>

@@ -3,6 +3,16 @@ import { endpoint } from '../endpoint';
 import { schoolShape } from '../school';
 import { SCHOOL_EDITORS, SCHOOL_READERS, schoolParams } from './common';
 
+export const setupCountsSchema = z.object({
+  templates: z.int(),
+  subjects: z.int(),
+  rooms: z.int(),
+  classes: z.int(),
+  teachers: z.int(),
+  requirements: z.int(),
+  periods: z.int(),
+});
+
 export const exportSchoolFile = endpoint({
   method: 'GET',
   path: '/schools/:schoolId/file',
@@ -21,11 +31,10 @@ export const importSchoolFile = endpoint({
   // The file has a parser of its own, which names the row and field at fault.
   body: z.unknown().describe('A school file, in the shape that export gives'),
   takesFile: true,
-  reply: z.object({
-    subjects: z.int(),
-    rooms: z.int(),
-    classes: z.int(),
-    teachers: z.int(),
-    requirements: z.int(),
-  }),
+  reply: setupCountsSchema,
 });
+
+export type SetupCounts = z.infer<typeof setupCountsSchema>;
+
+export const isEmptySetup = (counts: SetupCounts) =>
+  Object.values(counts).every(count => count === 0);

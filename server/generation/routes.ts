@@ -8,11 +8,8 @@ import {
   startGeneration,
   takeJobResult,
 } from '@chalkweek/contract/api/generation';
-import { precheck } from '@chalkweek/engine/precheck';
 import type { FastifyInstance } from 'fastify';
 import { type Call, route } from '../http/route';
-import { countSetup } from '../setup/counts';
-import { loadSchool } from '../setup/loadSchool';
 import {
   cancel,
   draftFromAttempt,
@@ -20,6 +17,7 @@ import {
   takeResult,
 } from './actions';
 import { readJob, readLatestJob, withJob } from './jobs';
+import { rememberPrechecks } from './prechecks';
 import { startJob } from './start';
 
 const jobOf = ({ params, school }: Call<typeof getJob>) => ({
@@ -29,11 +27,9 @@ const jobOf = ({ params, school }: Call<typeof getJob>) => ({
 
 export function generationRoutes(app: FastifyInstance) {
   const { db } = app.services;
+  const precheckOf = rememberPrechecks(db);
 
-  route(app, getPrecheck, async ({ school }) => {
-    const setup = await loadSchool(db, school.id);
-    return { ...precheck(setup), counts: countSetup(setup) };
-  });
+  route(app, getPrecheck, ({ school }) => precheckOf(school.id));
 
   route(app, startGeneration, ({ school, caller, body }) =>
     db.transaction(tx =>

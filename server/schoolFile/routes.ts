@@ -1,6 +1,7 @@
 import {
   exportSchoolFile,
   importSchoolFile,
+  isEmptySetup,
 } from '@chalkweek/contract/api/schoolFile';
 import { t } from '@chalkweek/contract/words';
 import type { FastifyInstance } from 'fastify';
@@ -8,7 +9,7 @@ import { conflict } from '../http/refusal';
 import { route } from '../http/route';
 import { changeSetup } from '../setup/changeSetup';
 import { countSetup } from '../setup/counts';
-import { loadSchool, SETUP_LISTS } from '../setup/loadSchool';
+import { loadSchool } from '../setup/loadSchool';
 
 export function schoolFileRoutes(app: FastifyInstance) {
   route(app, exportSchoolFile, ({ db, school }) => loadSchool(db, school.id));
@@ -16,7 +17,7 @@ export function schoolFileRoutes(app: FastifyInstance) {
   route(app, importSchoolFile, async ({ db, school, body }) => {
     const imported = await db.transaction(tx =>
       changeSetup(tx, school.id, current => {
-        if (SETUP_LISTS.some(list => current[list].length > 0)) {
+        if (!isEmptySetup(countSetup(current))) {
           throw conflict(t('server.schoolNotEmpty'));
         }
         return body;

@@ -59,6 +59,8 @@ test('export gives back what was imported, in its order', async () => {
     classes: 3,
     teachers: 3,
     requirements: 7,
+    templates: 1,
+    periods: 32,
   });
   expect(await admin.call(exportSchoolFile, { params })).toStrictEqual(body);
 });

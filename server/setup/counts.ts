@@ -1,6 +1,7 @@
 import type { School } from '@chalkweek/contract/school';
 
 export const countSetup = (school: School) => ({
+  templates: school.templates.length,
   subjects: school.subjects.length,
   rooms: school.rooms.length,
   classes: school.classes.length,

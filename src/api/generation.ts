@@ -10,7 +10,9 @@ import {
   startGeneration,
   takeJobResult,
 } from '@chalkweek/contract/api/generation';
+import { getVersion } from '@chalkweek/contract/api/versions';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { openScreen } from '../navigation/navigationRef';
 import { useSchoolId } from '../session/useSession';
 import { useApiMutation } from './useApiMutation';
@@ -18,6 +20,7 @@ import { queryKeyOf, useApiQuery } from './useApiQuery';
 
 const AWAITING_FIRST_MS = 200;
 const IMPROVING_MS = 600;
+const DRAFT_WHILE_IMPROVING_MS = 3_000;
 
 export const usePrecheck = () =>
   useApiQuery(getPrecheck, { params: { schoolId: useSchoolId() } });
@@ -44,6 +47,25 @@ export function useLatestJob() {
   );
   const isNewer = known && followed && followed.updatedAt >= known.updatedAt;
   return { data: isNewer ? followed : known, error, isPaused, refetch };
+}
+
+/** A run's draft. It is large, so it is read less often than the run, and once more at the end. */
+export function useJobDraft(job: GenerationJob, versionId: string) {
+  const isRunning = isUnderWay(job);
+  const draft = useApiQuery(
+    getVersion,
+    { params: { versionId } },
+    { pollMs: isRunning ? DRAFT_WHILE_IMPROVING_MS : undefined },
+  );
+  const { data, refetch } = draft;
+  const penalty = data?.generationReport?.score.penalty;
+  const isFinal = !isRunning && penalty === job.score?.penalty;
+  useEffect(() => {
+    if (penalty !== undefined && !isRunning && !isFinal) {
+      refetch();
+    }
+  }, [penalty, isRunning, isFinal, refetch]);
+  return { draft, final: isFinal ? data : undefined };
 }
 
 /** Mutation options that show the run in a reply without reading it again. */

@@ -1,3 +1,9 @@
+import { lazy } from 'react';
 import type { Feature } from '../../navigation/feature';
 
-export const generate: Feature = { screens: {} };
+export const generate: Feature = {
+  screens: {
+    Generate: lazy(() => import('./GenerateScreen')),
+    SchoolFile: lazy(() => import('./file/SchoolFileScreen')),
+  },
+};

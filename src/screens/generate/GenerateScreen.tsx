@@ -1,0 +1,78 @@
+import {
+  type GenerationJob,
+  isUnderWay,
+} from '@chalkweek/contract/api/generation';
+import { useTranslation } from 'react-i18next';
+import { useLatestJob, usePrecheck } from '../../api/generation';
+import { Banner } from '../../components/Banner';
+import { Screen } from '../../components/screen/Screen';
+import { allOf, Loaded } from '../../components/states/Loaded';
+import { FailureReport } from './failure/FailureReport';
+import { MissingParts } from './precheck/MissingParts';
+import { PrecheckCard } from './precheck/PrecheckCard';
+import { RunSteps } from './precheck/RunSteps';
+import { ProgressCard } from './ProgressCard';
+import { RunResult } from './result/RunResult';
+
+function Outcome({
+  job,
+  isOutdated,
+}: {
+  job: GenerationJob;
+  isOutdated: boolean;
+}) {
+  const { t } = useTranslation();
+  const { failure, status, versionId, score } = job;
+  if (failure) {
+    return (
+      <FailureReport job={job} failure={failure} isOutdated={isOutdated} />
+    );
+  }
+  if (status === 'cancelled') {
+    return <Banner tone="neutral" message={t('generate.result.cancelled')} />;
+  }
+  if (versionId && score) {
+    return (
+      <RunResult
+        job={job}
+        versionId={versionId}
+        score={score}
+        isOutdated={isOutdated}
+      />
+    );
+  }
+  return isUnderWay(job) ? null : (
+    <Banner tone="neutral" message={t('generate.result.deleted')} />
+  );
+}
+
+export default function GenerateScreen() {
+  const query = allOf(usePrecheck(), useLatestJob());
+  return (
+    <Screen>
+      <Loaded query={query}>
+        {([check, job]) => {
+          if (check.missing.length > 0) {
+            return <MissingParts check={check} />;
+          }
+          const isOutdated =
+            check.setupRevision > (job?.setupRevision ?? Infinity);
+          return (
+            <>
+              {job && isUnderWay(job) ? (
+                <ProgressCard job={job} />
+              ) : (
+                <PrecheckCard check={check} lastRun={isOutdated ? null : job} />
+              )}
+              {job ? (
+                <Outcome key={job.id} job={job} isOutdated={isOutdated} />
+              ) : (
+                <RunSteps />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}

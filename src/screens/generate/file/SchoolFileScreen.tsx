@@ -1,0 +1,40 @@
+import { isEmptySetup } from '@chalkweek/contract/api/schoolFile';
+import { useTranslation } from 'react-i18next';
+import { usePrecheck } from '../../../api/generation';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/screen/Screen';
+import { Loaded } from '../../../components/states/Loaded';
+import { linkTo } from '../../../navigation/linkTo';
+import { StatusCard } from '../StatusCard';
+import { ExportCard } from './ExportCard';
+import { ImportCard } from './ImportCard';
+
+export default function SchoolFileScreen() {
+  const { t } = useTranslation();
+  const check = usePrecheck();
+  return (
+    <Screen>
+      <Loaded query={check}>
+        {({ counts }) => (
+          <>
+            <ImportCard isEmpty={isEmptySetup(counts)} />
+            <StatusCard
+              icon="file-table-outline"
+              tone="primary"
+              title={t('generate.file.sheetTitle')}
+              subtitle={t('generate.file.sheetHint')}
+              actions={
+                <Button
+                  variant="secondary"
+                  label={t('generate.precheck.importSheet')}
+                  {...linkTo('Constraints', { action: 'import' })}
+                />
+              }
+            />
+            <ExportCard isEmpty={isEmptySetup(counts)} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
