@@ -11,6 +11,7 @@ import { publishingRoutes } from './publishing/routes';
 import { schoolFileRoutes } from './schoolFile/routes';
 import { sessionRoutes } from './sessions/routes';
 import { setupRoutes } from './setup/routes';
+import { sheetRoutes } from './sheet/routes';
 import { versionRoutes } from './versions/routes';
 
 export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
@@ -20,6 +21,7 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   organisationRoutes,
   setupRoutes,
   schoolFileRoutes,
+  sheetRoutes,
   generationRoutes,
   versionRoutes,
   publishingRoutes,
