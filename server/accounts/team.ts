@@ -3,13 +3,20 @@ import type {
   Member,
   RoleChoice,
 } from '@chalkweek/contract/api/team';
+import type { Teacher } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { conflict, found, invalid } from '../http/refusal';
 import { changeSetup } from '../setup/changeSetup';
 import { teachers } from '../setup/tables';
-import { invite, postAt, queueInvites, refuseSharedAddress } from './invites';
+import {
+  invite,
+  type Invitee,
+  postAt,
+  queueInvites,
+  refuseSharedAddress,
+} from './invites';
 import { addressOf, type InSchool, isLive } from './members';
 import { revokeMemberships } from './revoke';
 import { memberships, users } from './tables';
@@ -75,7 +82,7 @@ async function prepareRole(
   tx: Transaction,
   schoolId: string,
   wanted: Invitation,
-) {
+): Promise<Invitee> {
   const { email, role } = wanted;
   const [same] = await findMembers(
     tx,
@@ -84,7 +91,7 @@ async function prepareRole(
     eq(memberships.role, role),
   );
   if (same) throw invalid(t('accounts.refused.hasRole', { email }));
-  if (role !== 'teacher') return;
+  if (role !== 'teacher') return { email };
 
   const { teacherId } = wanted;
   const [holder] = await findMembers(
@@ -98,13 +105,16 @@ async function prepareRole(
       t('accounts.refused.teacherTaken', { email: holder.email }),
     );
   await refuseSharedAddress(tx, schoolId, teacherId, email);
-  await changeSetup(tx, schoolId, school => {
-    const teacher = school.teachers.find(({ id }) => id === teacherId);
+  const isWanted = ({ id }: Teacher) => id === teacherId;
+  const saved = await changeSetup(tx, schoolId, school => {
+    const teacher = school.teachers.find(isWanted);
     if (!teacher)
       throw fault('teacherId', t('accounts.refused.unknownTeacher'));
     if (addressOf(teacher) !== email) teacher.email = email;
     return school;
   });
+  const displayName = saved.teachers.find(isWanted)?.name;
+  return { email, displayName, teacherId };
 }
 
 export async function addToTeam(
@@ -112,8 +122,8 @@ export async function addToTeam(
   school: InSchool,
   invitation: Invitation,
 ) {
-  await prepareRole(tx, school.id, invitation);
-  await invite(tx, postAt(school, invitation.role), [invitation]);
+  const invitee = await prepareRole(tx, school.id, invitation);
+  await invite(tx, postAt(school, invitation.role), [invitee]);
 }
 
 export async function replaceRole(
