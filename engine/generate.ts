@@ -1,18 +1,22 @@
 import type { GenerationResult } from '@chalkweek/contract/report';
 import type { School } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
-import { FirstSearch } from './search/attempt';
-import { Board } from './search/board';
-import { Annealer } from './search/improve/annealer';
+import { type Failure, findFirstTimetable } from './firstTimetable';
+import { brokenLocks, withLockAdvice, withLocksFixed } from './locks';
+import { Budget } from './search/budget';
+import { runTournament } from './search/improve/tournament';
 import { lessonsOf } from './search/lessons';
-import { compile } from './search/model/compile';
-import { Staffing } from './search/place/staffing';
-import { Random } from './search/random';
+import type { Peers, Scored } from './search/peers';
+import { closestRepair } from './search/repair/repair';
+import { beginSearch } from './search/search';
+
+const MS_BETWEEN_REPORTS = 400;
 
 export interface GenerateOptions {
   seed: number;
   /** The whole budget, explanation included. */
   seconds: number;
+  /** A repair ends when it can move no fewer lessons, whatever this says. */
   until: 'first-valid' | 'gains-dry-up' | 'time-is-up';
   /** Both keep locked lessons. A repair also moves as few others as it can. */
   start?: { mode: 'repair' | 'improve'; lessons: Lesson[] };
@@ -20,47 +24,68 @@ export interface GenerateOptions {
 
 export interface GenerateHooks {
   isCancelled?(): boolean;
+  /** Gets the first valid timetable at once, and then better ones. */
   onTimetable?(lessons: Lesson[]): void;
+  peers?: Peers;
 }
 
 export type Outcome = Omit<GenerationResult, 'score'>;
 
+const failed = (failure: Failure): Outcome => ({
+  ...failure,
+  firstValidMs: null,
+});
+
 export function generate(
   school: School,
-  options: GenerateOptions,
-  hooks: GenerateHooks = {},
+  { seed, seconds, until, start }: GenerateOptions,
+  { isCancelled, onTimetable, peers }: GenerateHooks = {},
 ): Outcome {
-  const began = performance.now();
-  const deadline = began + options.seconds * 1000;
-  const isOver = () => performance.now() >= deadline || !!hooks.isCancelled?.();
-  const model = compile(school);
-  const random = new Random(options.seed);
-  const board = new Board(model);
-  const search = new FirstSearch(board, new Staffing(model, random), random);
-  if (!search.run(isOver)) {
-    return {
-      status: 'not-found',
-      lessons: search.bestAttempt().lessons,
-      firstValidMs: null,
-      causes: [],
-    };
+  const budget = new Budget(seconds, isCancelled);
+  const locked = start?.lessons.filter(lesson => lesson.locked) ?? [];
+  const broken = brokenLocks(school, locked);
+  if (broken.length > 0)
+    return failed({ status: 'impossible', lessons: [], causes: broken });
+
+  const search = beginSearch(
+    withLocksFixed(school, locked),
+    seed,
+    start?.lessons,
+  );
+  const { board, homes } = search;
+  const failure = findFirstTimetable(search, budget, peers);
+  if (failure) {
+    return failed({
+      ...failure,
+      causes: failure.causes.map(cause => withLockAdvice(cause, locked)),
+    });
   }
-  const found = performance.now();
-  hooks.onTimetable?.(lessonsOf(model, board.save()));
-  const annealer = new Annealer(board, random);
-  const length =
-    options.until === 'time-is-up'
-      ? deadline - found
-      : options.until === 'first-valid'
-        ? 0
-        : 1000;
-  while (annealer.canGain && !isOver() && performance.now() < found + length) {
-    annealer.runBatch(3 * 0.05 ** ((performance.now() - found) / length));
-  }
-  return {
+
+  const firstValidMs = Math.round(budget.spent);
+  const solved = (layout = board.save()): Outcome => ({
     status: 'solved',
-    lessons: lessonsOf(model, annealer.best),
-    firstValidMs: found - began,
+    lessons: lessonsOf(board.model, layout),
+    firstValidMs,
     causes: [],
+  });
+  if (homes && start?.mode === 'repair') {
+    return solved(closestRepair(search, homes, budget));
+  }
+  if (until === 'first-valid') return solved();
+
+  let reported: Scored = { layout: board.save(), penalty: Infinity };
+  let reportedAt = budget.spent;
+  const report = () => onTimetable?.(lessonsOf(board.model, reported.layout));
+  peers?.send(reported);
+  report();
+  const onBatch = (best: Scored) => {
+    if (best === reported || budget.spent < reportedAt + MS_BETWEEN_REPORTS)
+      return;
+    reported = best;
+    reportedAt = budget.spent;
+    report();
   };
+  return solved(
+    runTournament(search, budget, { until, peers, onBatch }).layout,
+  );
 }

@@ -7,6 +7,7 @@ import { dashboard } from './en/dashboard';
 import { fields } from './en/fields';
 import { generate } from './en/generate';
 import { grid } from './en/grid';
+import { locks } from './en/locks';
 import { mail } from './en/mail';
 import { notifications } from './en/notifications';
 import { organisation } from './en/organisation';
@@ -28,6 +29,7 @@ export const en = {
   fields,
   generate,
   grid,
+  locks,
   mail,
   notifications,
   organisation,

@@ -1,15 +1,19 @@
+import { sumBy } from '@chalkweek/contract/collections';
 import type { School } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
 import { NONE } from './bits';
-import { Board, type Layout } from './board';
+import type { Layout } from './board';
 import { lessonsOf } from './lessons';
-import { compile } from './model/compile';
 import type { Unit } from './model/types';
 import { Placer } from './place/placer';
-import { Staffing } from './place/staffing';
-import { Random } from './random';
+import { beginSearch, returnTo, type Search } from './search';
 
 const STEPS_BETWEEN_CLOCK_READS = 64;
+const PATIENCE_PER_MEETING = 15;
+const PATIENCE_GROWTH = 1.5;
+/** A repair starts over often, since a long wander leaves many lessons moved. */
+const REPAIR_PATIENCE_GROWTH = 1.01;
+const REPAIR_STEPS_BEFORE_RESTAFFING = 50000;
 
 export interface Attempt {
   complete: boolean;
@@ -19,33 +23,37 @@ export interface Attempt {
   hardest: string[];
 }
 
-/** The search for a first timetable. It can be paused, and keeps its fullest board. */
+/**
+ * The search for a first timetable. It can be paused, and keeps its fullest
+ * board. When it is stuck it starts over, the hardest meetings first.
+ */
 export class FirstSearch {
   private readonly placer: Placer;
+  private readonly origin: Layout;
+  private steps = 0;
   private fullest: Layout | null = null;
   private leastUnplaced = Infinity;
+  private leastSinceRestart = Infinity;
+  private stepsInVain = 0;
+  private patience: number;
 
-  constructor(
-    private readonly board: Board,
-    staffing: Staffing,
-    random: Random,
-  ) {
-    this.placer = new Placer(board, staffing, random);
+  constructor(private readonly search: Search) {
+    const { board, staffing, random, homes } = search;
+    this.origin = board.save();
+    this.placer = new Placer(board, staffing, random, homes);
+    this.placer.mayRestaff = homes === null;
+    this.patience = PATIENCE_PER_MEETING * this.placer.unplaced;
   }
 
   /** Returns whether the board is complete. */
   run(shouldPause: (steps: number) => boolean): boolean {
-    const { placer, board } = this;
+    const { placer } = this;
     while (placer.unplaced > 0) {
       placer.step();
-      const triedAll = placer.steps >= board.starts.length;
-      if (triedAll && placer.unplaced < this.leastUnplaced) {
-        this.leastUnplaced = placer.unplaced;
-        this.fullest = board.save();
-      }
+      if (placer.hasTriedAll) this.review();
       if (
-        placer.steps % STEPS_BETWEEN_CLOCK_READS === 0 &&
-        shouldPause(placer.steps)
+        ++this.steps % STEPS_BETWEEN_CLOCK_READS === 0 &&
+        shouldPause(this.steps)
       )
         break;
     }
@@ -53,20 +61,18 @@ export class FirstSearch {
   }
 
   bestAttempt(): Attempt {
-    const { placer, board } = this;
+    const { placer } = this;
+    const { board } = this.search;
     const { posts } = board.model;
-    const complete = placer.unplaced === 0;
-    const layout = (!complete && this.fullest) || board.save();
+    const layout = this.fullest ?? board.save();
     const missing = ({ meetings }: Unit) =>
-      meetings.reduce(
-        (sum, { index, length }) =>
-          sum + (layout.starts[index] === NONE ? length : 0),
-        0,
+      sumBy(meetings, ({ index, length }) =>
+        layout.starts[index] === NONE ? length : 0,
       );
     const trouble = ({ meetings }: Unit) =>
-      Math.max(...meetings.map(({ index }) => placer.ejections[index]));
+      Math.max(...meetings.map(({ index }) => placer.trouble[index]));
     return {
-      complete,
+      complete: placer.unplaced === 0,
       lessons: lessonsOf(board.model, layout),
       unmet: posts
         .map(post => ({
@@ -80,6 +86,32 @@ export class FirstSearch {
         .sort((a, b) => b.count - a.count)
         .map(({ id }) => id),
     };
+  }
+
+  private review(): void {
+    const { unplaced } = this.placer;
+    if (unplaced < this.leastUnplaced) {
+      this.leastUnplaced = unplaced;
+      this.fullest = this.search.board.save();
+    }
+    if (unplaced < this.leastSinceRestart) {
+      this.leastSinceRestart = unplaced;
+      this.stepsInVain = 0;
+    } else if (++this.stepsInVain > this.patience) {
+      this.restart();
+    }
+  }
+
+  private restart(): void {
+    const { placer, search } = this;
+    const isGentle =
+      search.homes !== null && this.steps < REPAIR_STEPS_BEFORE_RESTAFFING;
+    placer.mayRestaff = !isGentle;
+    this.patience *= isGentle ? REPAIR_PATIENCE_GROWTH : PATIENCE_GROWTH;
+    this.leastSinceRestart = Infinity;
+    if (search.homes) returnTo(search, this.origin);
+    else search.board.clear();
+    placer.lineUp();
   }
 }
 
@@ -96,13 +128,7 @@ export function attemptTimetable(
   school: School,
   { seed, deadline, maxSteps = Infinity }: AttemptOptions,
 ): Attempt {
-  const model = compile(school);
-  const random = new Random(seed);
-  const search = new FirstSearch(
-    new Board(model),
-    new Staffing(model, random),
-    random,
-  );
+  const search = new FirstSearch(beginSearch(school, seed));
   search.run(steps => steps >= maxSteps || performance.now() >= deadline);
   return search.bestAttempt();
 }

@@ -22,6 +22,7 @@ export function lessonsOf({ school, posts }: Model, layout: Layout): Lesson[] {
           ...(room !== undefined && {
             roomId: school.rooms[room - school.teachers.length].id,
           }),
+          ...(post.locks?.has(start + period) && { locked: true }),
         });
       }
     }

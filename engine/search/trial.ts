@@ -12,7 +12,7 @@ export class Trial {
   private readonly rooms: Int32Array;
   private readonly isNoted: Uint8Array;
 
-  constructor(private readonly board: Board) {
+  constructor(readonly board: Board) {
     this.noted = board.model.meetings.slice();
     this.starts = board.starts.slice();
     this.rooms = board.rooms.slice();

@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { Worker } from 'node:worker_threads';
 import type { GenerationResult } from '@chalkweek/contract/report';
 import type { School } from '@chalkweek/contract/school';
 import type { Lesson, Score } from '@chalkweek/contract/timetable';
 import type { GenerateOptions, Outcome } from '@chalkweek/engine/generate';
+import { movedLessons } from '@chalkweek/engine/search/moved';
 import { validate } from '@chalkweek/engine/validate';
 import type { ThreadMessage, ThreadTask } from './messages';
+
+const BEST_FIRST: Outcome['status'][] = ['solved', 'impossible', 'not-found'];
 
 export interface RunOptions extends GenerateOptions {
   threads: number;
@@ -38,11 +42,14 @@ export async function runGeneration(
   const stopAll = () => Atomics.store(stop, 0, 1);
   if (signal?.aborted) stopAll();
   signal?.addEventListener('abort', stopAll);
+  const repaired =
+    options.start?.mode === 'repair' ? options.start.lessons : undefined;
   const task = {
     ...options,
     school,
     stop,
     endsAt: Date.now() + seconds * 1000,
+    channel: threads > 1 && !repaired ? randomUUID() : undefined,
     reportsProgress: !!onTimetable,
   };
   let leastPenalty = Infinity;
@@ -59,7 +66,28 @@ export async function runGeneration(
       ),
     ),
   );
-  const outcome =
-    outcomes.find(({ status }) => status !== 'not-found') ?? outcomes[0];
-  return { ...outcome, score: validate(school, outcome.lessons).score };
+  return bestOf(school, outcomes, repaired);
+}
+
+function bestOf(
+  school: School,
+  outcomes: Outcome[],
+  repaired?: Lesson[],
+): GenerationResult {
+  const results = outcomes.map(outcome => {
+    const { violations, score } = validate(school, outcome.lessons);
+    if (outcome.status === 'solved' && violations.length > 0) {
+      throw new Error(`The search broke the rule ${violations[0].rule}`);
+    }
+    return { ...outcome, score };
+  });
+  const moved = ({ lessons }: Outcome) =>
+    repaired ? movedLessons(repaired, lessons).length : 0;
+  return results.sort(
+    (a, b) =>
+      BEST_FIRST.indexOf(a.status) - BEST_FIRST.indexOf(b.status) ||
+      b.lessons.length - a.lessons.length ||
+      moved(a) - moved(b) ||
+      a.score.penalty - b.score.penalty,
+  )[0];
 }

@@ -1,9 +1,16 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { generate } from '@chalkweek/engine/generate';
 import type { ThreadMessage, ThreadTask } from './messages';
+import { peersOn } from './peers';
 
-const { school, endsAt, reportsProgress, stop, ...options }: ThreadTask =
-  workerData;
+const {
+  school,
+  endsAt,
+  reportsProgress,
+  stop,
+  channel,
+  ...options
+}: ThreadTask = workerData;
 const send = (message: ThreadMessage) => parentPort?.postMessage(message);
 
 const outcome = generate(
@@ -11,6 +18,7 @@ const outcome = generate(
   { ...options, seconds: (endsAt - Date.now()) / 1000 },
   {
     isCancelled: () => Atomics.load(stop, 0) === 1,
+    peers: channel ? peersOn(channel) : undefined,
     onTimetable: reportsProgress
       ? lessons => send({ type: 'timetable', lessons })
       : undefined,

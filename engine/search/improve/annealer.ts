@@ -1,34 +1,31 @@
-import type { Board, Layout } from '../board';
 import type { Meeting } from '../model/types';
 import { Obstacles } from '../place/obstacles';
-import type { Random } from '../random';
+import type { Search } from '../search';
 import { Trial } from '../trial';
 import { Ledger } from './ledger';
+import type { Move, Workbench } from './move';
+import { Relay } from './relay';
 import { Swap } from './swap';
 
-const MOVES_PER_BATCH = 1000;
+export const MOVES_PER_BATCH = 512;
+const MOVES_PER_RELAY = 16;
+const DRAWS_FOR_BLAME = 3;
+const PERIODS_PER_TICKET = 4;
 
-/** Moves a complete board about at a given temperature, and keeps the best that it sees. */
+/** Moves a complete board about. The hotter it is, the worse a move it accepts. */
 export class Annealer {
-  best: Layout;
-  bestPenalty: number;
-  readonly ledger: Ledger;
-  private readonly swap: Swap;
-  private readonly movable: Meeting[];
+  private readonly bench: Workbench;
+  private readonly swap: Move;
+  private readonly relay: Move;
+  /** The meetings that can move. A large one seldom can, so it is listed more often. */
+  private readonly tickets: Meeting[] = [];
 
-  constructor(
-    private readonly board: Board,
-    private readonly random: Random,
-  ) {
+  constructor({ board, random }: Search) {
     const { meetings } = board.model;
-    this.ledger = new Ledger(board);
-    this.best = board.save();
-    this.bestPenalty = this.ledger.penalty;
-    this.movable = meetings.filter(meeting => meeting.starts.length > 1);
-    const bench = {
+    this.bench = {
       board,
       random,
-      ledger: this.ledger,
+      ledger: new Ledger(board),
       obstacles: new Obstacles(
         board,
         new Int32Array(meetings.length).fill(1),
@@ -36,21 +33,40 @@ export class Annealer {
       ),
       trial: new Trial(board),
     };
-    this.swap = new Swap(bench);
+    this.swap = new Swap(this.bench);
+    this.relay = new Relay(this.bench);
+    for (const meeting of meetings.filter(({ starts }) => starts.length > 1)) {
+      const periods = meeting.length * meeting.unit.uses.length;
+      for (let i = 0; i <= periods; i += PERIODS_PER_TICKET)
+        this.tickets.push(meeting);
+    }
+  }
+
+  get penalty(): number {
+    return this.bench.ledger.penalty;
   }
 
   get canGain(): boolean {
-    return this.bestPenalty > 0 && this.movable.length > 0;
+    return this.penalty > 0 && this.tickets.length > 0;
   }
 
   runBatch(temperature: number): void {
-    const { ledger, board } = this;
-    for (let i = 0; i < MOVES_PER_BATCH; i++) {
-      this.swap.attempt(this.random.pick(this.movable), temperature);
-      if (ledger.penalty < this.bestPenalty) {
-        this.bestPenalty = ledger.penalty;
-        this.best.starts.set(board.starts);
-        this.best.rooms.set(board.rooms);
+    for (let i = 0; i < MOVES_PER_BATCH && this.canGain; i++) {
+      const meeting = this.pickMeeting();
+      if (i % MOVES_PER_RELAY === 0) this.relay.attempt(meeting, temperature);
+      else this.swap.attempt(meeting, temperature);
+    }
+  }
+
+  private pickMeeting(): Meeting {
+    const { board, ledger, random } = this.bench;
+    for (let draws = 0; ; draws++) {
+      const meeting = random.pick(this.tickets);
+      if (
+        draws === DRAWS_FOR_BLAME ||
+        ledger.blames(meeting, board.starts[meeting.index])
+      ) {
+        return meeting;
       }
     }
   }

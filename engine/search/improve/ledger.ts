@@ -4,12 +4,16 @@ import {
   CELLS_PER_RESOURCE,
   countBits,
   dayOf,
+  dayOfCell,
   DAYS,
+  NONE,
   resourceOfCell,
   spanOf,
 } from '../bits';
 import type { Board } from '../board';
 import type { Meeting, Resource, Unit } from '../model/types';
+import type { Victims } from '../place/victims';
+import type { Trial } from '../trial';
 import { classDayCost, courseCost, evenDayOf, teacherDayCost } from './costs';
 
 /**
@@ -27,6 +31,8 @@ export class Ledger {
   /** By account: an even day's length, or a course's meetings. */
   private readonly targets: Int32Array;
   private readonly copies: Int32Array;
+  /** By account: the last of its meetings to be quoted. */
+  private readonly quotedFor: Int32Array;
   // By cell. A course's spare eighth cell has a bit for each day that it uses.
   private readonly open: Int32Array;
   private readonly taken: Int32Array;
@@ -51,6 +57,7 @@ export class Ledger {
     this.accounts = resources.map(() => []);
     this.targets = new Int32Array(size);
     this.copies = new Int32Array(size);
+    this.quotedFor = new Int32Array(size).fill(NONE);
     this.open = new Int32Array(cells);
     this.taken = new Int32Array(cells);
     this.costs = new Int32Array(cells);
@@ -74,7 +81,7 @@ export class Ledger {
     );
     // An empty day can cost something too.
     for (let cell = 0; cell < cells; cell++) {
-      this.costs[cell] = this.costOf(cell);
+      this.costs[cell] = this.costOf(cell, 0);
       this.penalty += this.costs[cell];
     }
     for (const meeting of meetings)
@@ -100,6 +107,16 @@ export class Ledger {
     }
   }
 
+  /** Pencils in the difference between a trial's start and its board now. */
+  flipTrial({ noted, count, starts, board }: Trial): void {
+    for (let i = 0; i < count; i++) {
+      const { index } = noted[i];
+      this.flip(noted[i], starts[index]);
+      if (board.starts[index] !== NONE)
+        this.flip(noted[i], board.starts[index]);
+    }
+  }
+
   /** What the pencilled moves would add to the penalty. */
   price(): number {
     const { touched, pencilled, taken, costs, pencilledCosts } = this;
@@ -107,12 +124,54 @@ export class Ledger {
     for (let i = 0; i < this.touchedCount; i++) {
       const cell = touched[i];
       const cost =
-        pencilled[cell] === taken[cell] ? costs[cell] : this.costOf(cell);
+        pencilled[cell] === taken[cell]
+          ? costs[cell]
+          : this.costOf(cell, pencilled[cell]);
       pencilledCosts[cell] = cost;
       change += cost - costs[cell];
     }
     this.change = change;
     return change;
+  }
+
+  /**
+   * What a placement would add to the penalty, with nothing pencilled in. With
+   * victims it is an estimate, as each account is priced for one meeting only.
+   */
+  quote(
+    meeting: Meeting,
+    start: number,
+    { board, list, count }: Victims,
+  ): number {
+    const own = this.accounts[meeting.unit.resource];
+    const span = spanOf(start, meeting.length);
+    let change = 0;
+    for (let i = 0; i < own.length; i++) {
+      const cell = cellOf(own[i], dayOf(start));
+      this.quotedFor[own[i]] = meeting.index;
+      change += this.changeTo(cell, this.taken[cell] | span);
+    }
+    for (let v = 0; v < count; v++) {
+      const { unit, length } = board.model.meetings[list[v]];
+      const from = board.starts[list[v]];
+      const accounts = this.accounts[unit.resource];
+      for (let i = 0; i < accounts.length; i++) {
+        if (this.quotedFor[accounts[i]] === meeting.index) continue;
+        const cell = cellOf(accounts[i], dayOf(from));
+        change += this.changeTo(cell, this.taken[cell] & ~spanOf(from, length));
+      }
+    }
+    return change;
+  }
+
+  /** Whether a meeting's teachers, classes or course bear a penalty on its day. */
+  blames(meeting: Meeting, start: number): boolean {
+    const accounts = this.accounts[meeting.unit.resource];
+    for (let i = 0; i < accounts.length; i++) {
+      const day = accounts[i] < this.firstCourse ? dayOf(start) : DAYS;
+      if (this.costs[cellOf(accounts[i], day)] > 0) return true;
+    }
+    return false;
   }
 
   /** Keeps what was last priced. */
@@ -142,9 +201,25 @@ export class Ledger {
     }
   }
 
-  private costOf(cell: number): number {
+  private changeTo(cell: number, taken: number): number {
     const account = resourceOfCell(cell);
-    const taken = this.pencilled[cell];
+    const before = this.taken[cell];
+    if (taken === before) return 0;
+    if (account < this.firstCourse)
+      return this.costOf(cell, taken) - this.costs[cell];
+    if (taken !== 0 && before !== 0) return 0;
+    const days = cellOf(account, DAYS);
+    return (
+      courseCost(
+        this.taken[days] ^ (1 << dayOfCell(cell)),
+        this.targets[account],
+        this.teachingDays,
+      ) - this.costs[days]
+    );
+  }
+
+  private costOf(cell: number, taken: number): number {
+    const account = resourceOfCell(cell);
     const target = this.targets[account];
     if (account < this.firstCohort)
       return teacherDayCost(taken, this.open[cell], target);

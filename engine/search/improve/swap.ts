@@ -10,25 +10,30 @@ import {
 import type { Meeting } from '../model/types';
 import { drawAllowance, type Move, type Workbench } from './move';
 
-const LONGEST_CHAIN = 24;
+/** A large block is worth a long chain, since nothing shorter can move it. */
+const LINKS_PER_RESOURCE = 8;
 
 /**
  * A Kempe chain. A meeting goes to another time, whatever it meets there comes
  * back the other way, and so on until nothing clashes.
  */
 export class Swap implements Move {
-  private readonly chain = new Int32Array(LONGEST_CHAIN);
+  private readonly chain: Int32Array;
   private length = 0;
+  private longest = 0;
   /** By meeting: how far it is to move, or 0. */
   private readonly shifts: Int32Array;
 
   constructor(private readonly bench: Workbench) {
+    this.chain = new Int32Array(bench.board.starts.length);
     this.shifts = new Int32Array(bench.board.starts.length);
   }
 
   attempt(meeting: Meeting, temperature: number): void {
     const { board, ledger, random } = this.bench;
     const shift = random.pick(meeting.starts) - board.starts[meeting.index];
+    this.longest =
+      LINKS_PER_RESOURCE * (meeting.unit.uses.length - 1) * meeting.length;
     if (shift !== 0 && this.link(meeting, shift) && this.grow()) {
       const change = this.price();
       const isWanted =
@@ -48,11 +53,13 @@ export class Swap implements Move {
     const span = spanOf(target, length);
     if (day < 0 || day >= DAYS || (unit.open[day] & span) !== span)
       return false;
+    const own = busy[cellOf(unit.resource, day)];
     const overfillsDay =
       day !== dayOf(starts[index]) &&
-      countBits(busy[cellOf(unit.resource, day)] | span) >
-        model.resources[unit.resource].maxPerDay;
-    if (overfillsDay || this.length === LONGEST_CHAIN) return false;
+      countBits(own | span) > model.resources[unit.resource].maxPerDay;
+    const changesNothing = this.length === 0 && (own & span) === span;
+    if (overfillsDay || changesNothing || this.length === this.longest)
+      return false;
     this.shifts[index] = shift;
     this.chain[this.length++] = index;
     return true;

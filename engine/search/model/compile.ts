@@ -1,11 +1,15 @@
 import { append, groupBy, unique } from '@chalkweek/contract/collections';
 import type { Requirement, School, Slot } from '@chalkweek/contract/school';
-import { countWeek, DAYS, NONE, weekOf, type Week } from '../bits';
+import type { Lesson } from '@chalkweek/contract/timetable';
+import { countWeek, DAYS, encodeTime, NONE, weekOf, type Week } from '../bits';
 import { addCohorts, addResource, addRooms, addTeachers } from './resources';
 import type { Model, Post, Unit } from './types';
 
-/** Turns a school into numbers. Its posts have no teachers yet. */
-export function compile(school: School): Model {
+/**
+ * Turns a school into numbers. Its posts have no teachers yet. The times of
+ * `locked` must be among its fixed slots.
+ */
+export function compile(school: School, locked: readonly Lesson[] = []): Model {
   const model: Model = {
     school,
     teaching: slotsOfKind(school, 'teaching'),
@@ -22,12 +26,14 @@ export function compile(school: School): Model {
   ];
   const cohorts = addCohorts(model.resources, school, blocks);
   const specialists = teachersBySubject(school);
+  const locks = locksByRequirement(locked, rooms);
 
   blocks.forEach((members, block) => {
     const unit = addUnit(model, members, cohorts[block]);
     for (const requirement of members) {
       const { teacherId, subjectId, roomIds } = requirement;
       addPost(model, {
+        index: model.posts.length,
         requirement,
         unit,
         candidates: teacherId
@@ -35,7 +41,7 @@ export function compile(school: School): Model {
           : (specialists.get(subjectId) ?? []),
         teacher: NONE,
         rooms: roomIds ? unique(roomIds).map(id => rooms.get(id)!) : [],
-        lockedRooms: null,
+        locks: locks.get(requirement.id) ?? null,
       });
     }
     for (const post of unit.pools) {
@@ -65,6 +71,22 @@ function teachersBySubject(school: School): Map<string, number[]> {
     for (const id of new Set(teacher.subjectIds)) append(teachers, id, index);
   });
   return teachers;
+}
+
+function locksByRequirement(
+  locked: readonly Lesson[],
+  rooms: Map<string | undefined, number>,
+) {
+  const locks = new Map<string, Map<number, number | undefined>>();
+  for (const [id, own] of groupBy(locked, lesson => lesson.requirementId)) {
+    locks.set(
+      id,
+      new Map(
+        own.map(lesson => [encodeTime(lesson), rooms.get(lesson.roomId)]),
+      ),
+    );
+  }
+  return locks;
 }
 
 function addUnit(

@@ -21,14 +21,15 @@ export interface Resource {
 
 /** One requirement's part in a unit. */
 export interface Post {
+  index: number;
   requirement: Requirement;
   unit: Unit;
   /** Who may teach it, and who does. */
   candidates: number[];
   teacher: number;
   rooms: number[];
-  /** Time to room, for locked lessons. */
-  lockedRooms: Map<number, number> | null;
+  /** From the time of each locked lesson to the room that it must keep, if any. */
+  locks: Map<number, number | undefined> | null;
 }
 
 /** A block, or a requirement that is in none. */

@@ -1,14 +1,11 @@
 import { TIMES_PER_RESOURCE } from '../bits';
-import type { Meeting, Model } from '../model/types';
+import type { Meeting } from '../model/types';
 
-const WEIGHT_PER_PERIOD = 32;
-const GROWTH_PER_PERIOD = 2;
-const REPEAT_COST = 16;
+/** What it costs at first to eject a meeting of size 1. */
+export const BASE_WEIGHT = 256;
+const WEIGHT_GROWTH = 7;
+const REPEAT_COST = 104;
 const TABLE_BITS = 16;
-
-/** The periods that a meeting takes from teachers, classes and rooms. */
-export const sizeOf = ({ length, unit }: Meeting) =>
-  length * (unit.uses.length - 1 + unit.pools.length);
 
 /** What the search has learnt from its ejections so far. */
 export class Conflicts {
@@ -17,10 +14,8 @@ export class Conflicts {
   /** How often one unit, at one time, ejected another. A shared hash bucket only adds noise. */
   private readonly repeats = new Int32Array(1 << TABLE_BITS);
 
-  constructor(private readonly model: Model) {
-    this.weights = new Int32Array(
-      model.meetings.map(meeting => WEIGHT_PER_PERIOD * sizeOf(meeting)),
-    );
+  constructor(private readonly sizes: Float64Array) {
+    this.weights = new Int32Array(sizes.map(size => BASE_WEIGHT * size));
   }
 
   /** The price of making the same ejection again, which breaks cycles. */
@@ -29,17 +24,18 @@ export class Conflicts {
   }
 
   record(meeting: Meeting, start: number, victim: Meeting): void {
-    this.repeats[bucketOf(meeting, start, victim)] += REPEAT_COST;
-    this.weights[victim.index] += GROWTH_PER_PERIOD * sizeOf(victim);
+    const size = this.sizes[victim.index];
+    this.repeats[bucketOf(meeting, start, victim)] +=
+      REPEAT_COST * Math.sqrt(size * this.sizes[meeting.index]);
+    this.weights[victim.index] += Math.round(WEIGHT_GROWTH * size);
   }
 
-  /** Halves all that was learnt, since it was about timetables long left behind. */
-  fade(): void {
-    const { repeats, weights } = this;
-    for (let i = 0; i < repeats.length; i++) repeats[i] >>= 1;
-    for (const meeting of this.model.meetings) {
-      const base = WEIGHT_PER_PERIOD * sizeOf(meeting);
-      weights[meeting.index] = (weights[meeting.index] + base) >> 1;
+  /** Keeps only a share of what was learnt, since it was about timetables long left behind. */
+  fade(kept: number): void {
+    const { repeats, weights, sizes } = this;
+    for (let i = 0; i < repeats.length; i++) repeats[i] *= kept;
+    for (let i = 0; i < weights.length; i++) {
+      weights[i] = kept * weights[i] + (1 - kept) * BASE_WEIGHT * sizes[i];
     }
   }
 }

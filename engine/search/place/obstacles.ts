@@ -2,9 +2,14 @@ import { cellOf, dayOf, NONE, spanOf } from '../bits';
 import type { Board } from '../board';
 import type { Meeting, Post } from '../model/types';
 import type { Random } from '../random';
+import type { Homes } from '../repair/homes';
 import { keepLimits } from './limits';
 import { leavesPinsCovered } from './pins';
 import { Victims } from './victims';
+
+export const NO_CEILING = 1 << 28;
+/** Beside the victims' weights: what it costs a lesson to leave its earlier room. */
+export const ROOM_CHANGE_COST = 10;
 
 /** Finds what stands in the way of a placement, under every hard rule. */
 export class Obstacles {
@@ -16,6 +21,7 @@ export class Obstacles {
     private readonly board: Board,
     weights: Int32Array,
     private readonly random: Random,
+    private readonly homes: Homes | null = null,
   ) {
     this.victims = new Victims(board, weights);
   }
@@ -76,6 +82,7 @@ export class Obstacles {
     const day = dayOf(start);
     const span = spanOf(start, meeting.length);
     const first = this.random.below(rooms.length);
+    const home = this.homes === null ? NONE : this.homes.roomAt(post, start);
     let chosen = NONE;
     let leastCost = 1;
     for (let i = 0; i < rooms.length && leastCost > 0; i++) {
@@ -85,7 +92,9 @@ export class Obstacles {
       if (pool > 0 && this.rooms.lastIndexOf(room, pool - 1) !== NONE) continue;
       if (!keepsLockedRoom(post, room, start, meeting.length)) continue;
       const taken = board.busy[cellOf(room, day)] & span;
-      const cost = victims.costOfHolders(room, day, taken);
+      const cost =
+        victims.costOfHolders(room, day, taken) +
+        (home === NONE || home === room ? 0 : ROOM_CHANGE_COST);
       if (chosen === NONE || cost < leastCost) {
         chosen = room;
         leastCost = cost;
@@ -99,14 +108,14 @@ export class Obstacles {
 }
 
 function keepsLockedRoom(
-  { lockedRooms }: Post,
+  { locks }: Post,
   room: number,
   start: number,
   length: number,
 ): boolean {
   return (
-    lockedRooms === null ||
-    ((lockedRooms.get(start) ?? room) === room &&
-      (lockedRooms.get(start + length - 1) ?? room) === room)
+    locks === null ||
+    ((locks.get(start) ?? room) === room &&
+      (locks.get(start + length - 1) ?? room) === room)
   );
 }

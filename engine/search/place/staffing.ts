@@ -41,7 +41,7 @@ export class Staffing {
   constructor(
     private readonly model: Model,
     private readonly random: Random,
-    preferred?: Map<Post, number>,
+    preferred: Map<Post, number> | null,
   ) {
     this.postsOf = model.school.teachers.map(() => []);
     const open: Post[] = [];
@@ -51,10 +51,6 @@ export class Staffing {
     }
     if (open.length > 0) this.fill(open, preferred);
     for (const unit of model.units) refreshUnit(model, unit);
-  }
-
-  get hasChoices(): boolean {
-    return this.choices.size > 0;
   }
 
   /**
@@ -74,13 +70,17 @@ export class Staffing {
     );
   }
 
-  /** Takes over another search's teachers, by post. */
+  /** Takes over a layout's teachers. */
   adopt(teachers: Int32Array): void {
-    this.model.posts.forEach((post, index) => this.move(post, teachers[index]));
+    const changed = this.model.posts.filter(
+      post => post.teacher !== teachers[post.index],
+    );
+    if (changed.length === 0) return;
+    for (const post of changed) this.assign(post, teachers[post.index]);
     for (const unit of this.model.units) refreshUnit(this.model, unit);
   }
 
-  private fill(open: Post[], preferred?: Map<Post, number>): void {
+  private fill(open: Post[], preferred: Map<Post, number> | null): void {
     const { resources, units } = this.model;
     const usable = weekOf().map((_, day) =>
       units.reduce((mask, unit) => mask | unit.alwaysOpen[day], 0),

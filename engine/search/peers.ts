@@ -1,0 +1,17 @@
+import type { Layout } from './board';
+
+/** A valid timetable. */
+export interface Scored {
+  layout: Layout;
+  penalty: number;
+}
+
+/** The other searches of the same school, on other threads. */
+export interface Peers {
+  send(timetable: Scored): void;
+  /** What they have sent since the last call. */
+  receive(): Scored[];
+}
+
+export const lowestOf = (timetables: Scored[]): Scored =>
+  timetables.reduce((a, b) => (b.penalty < a.penalty ? b : a));
