@@ -52,3 +52,5 @@ export type Conflict = Fact & {
 
 export const shortfallOf = (conflict: Conflict) =>
   'needed' in conflict ? conflict.needed - conflict.room : 1;
+
+export const isAboutPins = ({ kind }: Conflict) => kind.startsWith('pin');

@@ -2,6 +2,7 @@ import { LIMITS, SLOTS_PER_WEEK } from '@chalkweek/contract/limits';
 import type { Change } from '@chalkweek/contract/report';
 import type { Requirement } from '@chalkweek/contract/school';
 import type { SchoolIndex } from '../schoolIndex';
+import { possibleTeachers } from './pools';
 
 export const TEACHER_CAPS = [
   'maxPeriodsPerWeek',
@@ -66,8 +67,14 @@ function requirementLimits(row: Requirement, leadsBlock: boolean): Limit[] {
     .map(([field]) => ({ table: 'requirements', id: row.id, field }));
 }
 
-/** Every limit that a school sets. */
-export function limitsOf({ school, blockOf }: SchoolIndex): Limit[] {
+/** Every limit that a school sets and could reach. */
+export function limitsOf(index: SchoolIndex): Limit[] {
+  const { school, blockOf } = index;
+  const mostPeriods = new Map<string, number>();
+  for (const row of school.requirements) {
+    for (const id of possibleTeachers(index, row))
+      mostPeriods.set(id, (mostPeriods.get(id) ?? 0) + row.periodsPerWeek);
+  }
   const closures = (table: 'teachers' | 'classes' | 'rooms') =>
     school[table]
       .filter(row => row.unavailable?.length)
@@ -78,9 +85,9 @@ export function limitsOf({ school, blockOf }: SchoolIndex): Limit[] {
     ),
     ...closures('teachers'),
     ...school.teachers.flatMap(row =>
-      TEACHER_CAPS.filter(field => row[field] !== undefined).map(
-        (field): Limit => ({ table: 'teachers', id: row.id, field }),
-      ),
+      TEACHER_CAPS.filter(
+        field => (row[field] ?? Infinity) < (mostPeriods.get(row.id) ?? 0),
+      ).map((field): Limit => ({ table: 'teachers', id: row.id, field })),
     ),
     ...closures('rooms'),
     ...closures('classes'),

@@ -1,7 +1,7 @@
 import { append, unique } from '@chalkweek/contract/collections';
 import type { SchoolIndex } from '../schoolIndex';
 import { blame, type Blamed } from './blame';
-import { shortfallOf, type Conflict } from './conflict';
+import { isAboutPins, shortfallOf, type Conflict } from './conflict';
 import { limitKey } from './limits';
 import { KINDS_IN_ORDER } from './provers';
 
@@ -15,7 +15,10 @@ export interface Problem {
 const OWNERS_IN_ORDER = ['teachers', 'rooms', 'classes'];
 
 const ownerRank = (conflict: Conflict) =>
-  'owner' in conflict ? OWNERS_IN_ORDER.indexOf(conflict.owner.table) : 0;
+  'owner' in conflict
+    ? conflict.owner.ids.length * OWNERS_IN_ORDER.length +
+      OWNERS_IN_ORDER.indexOf(conflict.owner.table)
+    : 0;
 
 const plainestFirst = (a: Conflict, b: Conflict) =>
   KINDS_IN_ORDER.indexOf(a.kind) - KINDS_IN_ORDER.indexOf(b.kind) ||
@@ -85,6 +88,8 @@ export function problemsOf(
   const problems: Problem[] = [];
   const byClue = new Map<string | undefined, Problem[]>();
   const seen = new Set<string>();
+  // What follows from a fixed slot that is itself at fault may go when that is put right.
+  const misfixed = new Set<string>();
 
   for (const conflict of [...conflicts].sort(plainestFirst)) {
     // The groups of one class repeat its conflicts, and blaming each again is slow.
@@ -97,6 +102,16 @@ export function problemsOf(
     seen.add(identity);
 
     const proof = blame(index, conflict);
+    if (
+      proof.limits.some(
+        ({ id, field }) => field === 'fixedSlots' && misfixed.has(id),
+      ) &&
+      !isAboutPins(proof)
+    )
+      continue;
+    if (isAboutPins(proof))
+      proof.requirementIds.forEach(id => misfixed.add(id));
+
     const clues = [
       ...proof.requirementIds,
       ...sharedLimits(proof),

@@ -51,13 +51,18 @@ export const KINDS_IN_ORDER = Object.keys(PROVERS);
 export const quickConflicts = (model: Model): Conflict[] =>
   [...new Set(Object.values(QUICK_PROVERS))].flatMap(prove => prove(model));
 
-/** All that the pre-check proves. The subtler counts would only repeat the quick ones' faults. */
+/** All that the pre-check proves. About lessons already at fault, a subtler count would only repeat a plainer one. */
 export function countedConflicts(model: Model): Conflict[] {
-  for (const prove of [quickConflicts, narrowCliques, uncoveredTimes]) {
-    const found = prove(model);
-    if (found.length > 0) return found;
+  let found = quickConflicts(model);
+  for (const prove of [narrowCliques, uncoveredTimes]) {
+    const atFault = new Set(found.flatMap(conflict => conflict.requirementIds));
+    found = found.concat(
+      prove(model).filter(
+        ({ requirementIds }) => !requirementIds.some(id => atFault.has(id)),
+      ),
+    );
   }
-  return [];
+  return found;
 }
 
 export const passesCounting = (school: School) =>

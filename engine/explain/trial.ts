@@ -10,7 +10,7 @@ export interface Effort {
 
 const STEPS_A_LESSON = 100;
 const LEAST_STEPS = 1000;
-const LEISURE_MS = 1500;
+const LEISURE_MS = 2000;
 
 export const isPast = (deadline: number) => performance.now() >= deadline;
 

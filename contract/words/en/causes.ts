@@ -1,5 +1,6 @@
 export const causes = {
   likewise: '{{sentence}} The same goes for {{lessons}}.',
+  oneSubject: '{{subject}} with {{classes}}',
   fromTo: 'from {{from}} to {{to}}',
   withTeacher: '{{lesson}} with {{teacher}}',
   periods_one: '1 period',
@@ -12,8 +13,12 @@ export const causes = {
   noTeacher:
     'Nobody teaches {{subject}}, so it has no teacher for {{classes}}.',
   weekLoad: '{{name}} has {{amount}}, but may teach only {{room}} a week.',
-  staffing:
-    'A teacher is needed for {{amount}} of {{subjects}}, but {{name}} can take only {{room}} between them.',
+  staffing_zero:
+    'A teacher is needed for {{amount}} of {{subjects}}, but {{name}} have too little time left.',
+  staffing_one:
+    'A teacher is needed for {{amount}} of {{subjects}}, but {{name}} can take only 1 between them.',
+  staffing_other:
+    'A teacher is needed for {{amount}} of {{subjects}}, but {{name}} can take only {{count}} between them.',
   blockSeats: {
     teachers:
       '{{lessons}} run together and need {{needed}} teachers at once, but have only {{name}}.',
@@ -56,6 +61,7 @@ export const causes = {
       '{{lessons}} needs {{amount}} at no more than {{limit}} a day, but the week has only {{days}}.',
   },
   shortage: '{{need}}, but {{supply}}.',
+  shortageBeside: '{{need}}, as well as {{others}}, but {{supply}}.',
   need: {
     teachers: '{{name}} has {{amount}} to teach',
     classes: '{{name}} has {{amount}} of lessons',
@@ -86,6 +92,7 @@ export const causes = {
   uncovered:
     '{{classes}} have no free period, so they need {{needed}} teachers on {{time}}, but only {{room}} of theirs can teach them then.',
   tangle: 'There is no way to fit {{lessons}} into the week.',
+  lessonsOf: '{{number}} lessons of {{name}}',
   tangleGiven:
     'There is no way to fit {{lessons}} into the week, given {{limits}}.',
   limit: {
@@ -101,6 +108,21 @@ export const causes = {
     fixedSlots: 'the fixed periods of {{name}}',
     roomIds: 'the need for {{value}}',
     each: 'each',
+    some: 'some of them',
+  },
+  // The same, of the teacher or lesson that the sentence is already about.
+  ownLimit: {
+    unavailable: 'their availability',
+    ruledOut: 'the times ruled out for it',
+    maxPeriodsPerWeek: 'their limit of {{value}} a week',
+    maxDaysPerWeek: 'their {{value}}-day week',
+    maxPeriodsPerDay: 'their limit of {{value}} a day',
+    maxConsecutive: 'their limit of {{value}} in a row',
+    maxPerDay: 'its limit of {{value}} a day',
+    allowDouble: 'its ban on double periods',
+    doublesPerWeek: 'its double periods',
+    fixedSlots: 'its fixed periods',
+    roomIds: 'its need for {{value}}',
   },
 
   fix: {

@@ -98,17 +98,21 @@ export const collidingPins = (model: Model): Conflict[] =>
       for (const time of startsIn(unit.taken, 1)) append(pinnedAt, time, unit);
     }
     const places = placesOf(rows);
-    return [...pinnedAt]
-      .filter(([time, rivals]) => rivals.length > Math.max(1, places[time]))
-      .map(([time, rivals]) => ({
-        kind: 'pinsCollide',
-        owner,
-        time: decodeTime(time),
-        needed: rivals.length,
-        room: places[time],
-        requirementIds: requirementIdsOf(rivals),
-        limits: [],
-      }));
+    return (
+      [...pinnedAt]
+        .filter(([time, rivals]) => rivals.length > Math.max(1, places[time]))
+        // A block that needs one row twice is at fault wherever it is fixed.
+        .filter(([, rivals]) => rows.length > 1 || new Set(rivals).size > 1)
+        .map(([time, rivals]) => ({
+          kind: 'pinsCollide',
+          owner,
+          time: decodeTime(time),
+          needed: rivals.length,
+          room: places[time],
+          requirementIds: requirementIdsOf(rivals),
+          limits: [],
+        }))
+    );
   });
 
 /** Fixed slots that alone take a teacher past a limit. */

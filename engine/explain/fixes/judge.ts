@@ -12,6 +12,12 @@ import { changesOf, type Step } from './edits';
 
 export type Test = (steps: Step[]) => boolean;
 
+/** All that is known to be wrong with a school. */
+interface Diagnosis {
+  conflicts: Conflict[];
+  problems: Problem[];
+}
+
 const isWithin = (found: Conflict, known: Conflict) =>
   found.kind === known.kind &&
   shortfallOf(found) <= shortfallOf(known) &&
@@ -34,7 +40,7 @@ function conflictsAround(school: School, requirementIds: Set<string>) {
 export function judgeOf(
   index: SchoolIndex,
   problem: Problem,
-  known: Conflict[],
+  { conflicts, problems }: Diagnosis,
   effort: Effort,
 ) {
   const { requirements } = subSchool(index, problem.requirementIds);
@@ -53,11 +59,21 @@ export function judgeOf(
   const addsNoConflict: Test = steps =>
     conflictsAround(applyChanges(index.school, changesOf(steps)), ownIds)
       .filter(found => found.requirementIds.some(id => ownIds.has(id)))
-      .every(found => known.some(conflict => isWithin(found, conflict)));
+      .every(found => conflicts.some(conflict => isWithin(found, conflict)));
 
-  /** The problem is gone, nothing has taken its place, and its lessons have a timetable. */
+  const holdsAnotherFault = problems.some(
+    other =>
+      other !== problem &&
+      other.proofs.some(proof =>
+        proof.requirementIds.every(id => ownIds.has(id)),
+      ),
+  );
+
+  /** The problem is gone, nothing has taken its place, and its lessons fit unless they have another fault. */
   const cures: Test = steps =>
-    removes(steps) && addsNoConflict(steps) && (isTangle || partFits(steps));
+    removes(steps) &&
+    addsNoConflict(steps) &&
+    (isTangle || holdsAnotherFault || partFits(steps));
 
   return { removes, cures };
 }

@@ -9,7 +9,8 @@ import { slotsOfKind } from '../pools';
 import { passesCounting } from '../provers';
 import { subSchool } from '../subSchool';
 import { isPast } from '../trial';
-import { changesOf, step, type Step } from './edits';
+import { easing } from './easing';
+import { changesOf, inTurns, step, type Step } from './edits';
 
 const MOST_HAND_OVERS = 16;
 const MOST_TEACHERS_ASKED = 12;
@@ -91,28 +92,69 @@ export function* handOvers(
   }
 }
 
-/** Gives the subjects of requirements with no named teacher to the teachers who have most time. */
-export function newSpecialists(
+const overtime = (index: SchoolIndex, teachers: Teacher[]) =>
+  inTurns(
+    unique(teachers).map(({ id }) =>
+      easing(index, { table: 'teachers', id, field: 'maxPeriodsPerWeek' }),
+    ),
+  );
+
+/** Hands requirements to whoever has most time, even past a weekly limit or, failing a specialist, outside their subjects. */
+export function forcedHandOver(
   index: SchoolIndex,
   rows: Requirement[],
 ): Step[] {
+  const others = workloadsOf(index).filter(({ teacher }) =>
+    rows.every(row => row.teacherId !== teacher.id),
+  );
+  if (others.length === 0) return [];
+  const moves = rows.slice(0, MOST_HAND_OVERS).map(row => {
+    const taker =
+      others.sort((a, b) => b.spare - a.spare).find(one => knows(one, row)) ??
+      others[0];
+    taker.spare -= row.periodsPerWeek;
+    return { row, teacher: taker.teacher };
+  });
+  return [
+    ...moves.map(({ row, teacher }) => handing([row], teacher)),
+    ...overtime(
+      index,
+      moves.map(move => move.teacher),
+    ),
+  ];
+}
+
+/**
+ * Ways to give the subjects of requirements with no named teacher to those who have most
+ * time: within their weekly limits, and then past them.
+ */
+export function newSpecialists(
+  index: SchoolIndex,
+  rows: Requirement[],
+): Step[][] {
   const subjectIds = unique(
     rows.filter(row => !row.teacherId).map(row => row.subjectId),
   );
   if (subjectIds.length === 0) return [];
   const teachesOne = (one: Workload) =>
     Number(one.rows.some(row => subjectIds.includes(row.subjectId)));
-  const lacking = ({ teacher }: Workload) =>
+  const lacking = (teacher: Teacher) =>
     subjectIds.filter(id => !teacher.subjectIds?.includes(id));
-  return workloadsOf(index)
-    .filter(one => one.spare > 0 && lacking(one).length > 0)
+  const teachers = workloadsOf(index)
+    .filter(one => lacking(one.teacher).length > 0)
+    .filter(
+      (one, rank) =>
+        rank < MOST_TEACHERS_ASKED + rows.length || teachesOne(one),
+    )
     .sort((a, b) => teachesOne(b) - teachesOne(a))
-    .slice(0, MOST_TEACHERS_ASKED + rows.length)
-    .flatMap(one =>
-      lacking(one).map(id =>
-        step('teachers', [one.teacher], row => ({
-          subjectIds: [...(row.subjectIds ?? []), id],
-        })),
-      ),
-    );
+    .map(one => one.teacher);
+  const steps = teachers.flatMap(teacher =>
+    lacking(teacher).map(id =>
+      step('teachers', [teacher], row => ({
+        subjectIds: [...(row.subjectIds ?? []), id],
+      })),
+    ),
+  );
+
+  return [steps, [...steps, ...overtime(index, teachers)]];
 }

@@ -1,6 +1,6 @@
 import type { Requirement } from '@chalkweek/contract/school';
 import { indexSchool, type SchoolIndex } from '../../schoolIndex';
-import { shortfallOf } from '../conflict';
+import { isAboutPins, shortfallOf } from '../conflict';
 import {
   isActivity,
   isTeacherCap,
@@ -14,12 +14,14 @@ import { easing } from './easing';
 import { inTurns, type Step } from './edits';
 import { cuts, longerDays } from './lastResorts';
 import { otherRooms } from './otherRooms';
-import { handOvers, newSpecialists } from './otherTeachers';
+import { forcedHandOver, handOvers, newSpecialists } from './otherTeachers';
 
 /** One kind of fix. */
 export interface Remedy {
   /** Lists of steps to try in turn. A fix is the least of one list that will do. */
   plans(): Iterable<Step[]>;
+  /** Whether it may take more steps than remove the cause, to leave the school some slack. */
+  mayWiden?: boolean;
   /** Offered only when nothing before it has worked. */
   isFallback?: boolean;
   /** It changes the curriculum or the school day, and so never goes before another fix. */
@@ -64,10 +66,10 @@ export function remediesFor(
   const blamedKeys = new Set(
     proofs.flatMap(proof => proof.limits.map(limitKey)),
   );
-  const isAboutPins = proofs.some(({ kind }) => kind.startsWith('pin'));
+
   const isBlamed = (limit: Limit) =>
     blamedKeys.has(limitKey(limit)) ||
-    (isAboutPins && limit.field === 'fixedSlots');
+    (proofs.some(isAboutPins) && limit.field === 'fixedSlots');
   const blamed = limits.filter(isBlamed);
   const isAboutRooms =
     proofs.some(proof => 'owner' in proof && proof.owner.table === 'rooms') ||
@@ -99,31 +101,47 @@ export function remediesFor(
     ]);
   const liftAll = () => [
     ...easeAll(),
-    ...newSpecialists(index, rows),
+    ...(newSpecialists(index, rows).at(-1) ?? []),
+    ...forcedHandOver(index, worthHandingOver(problem, rows)),
     ...easeField(limits, 'roomIds').flat(),
   ];
 
   return [
-    { plans: () => [easeField(blamed, 'unavailable').flat()] },
+    { plans: () => [easeField(blamed, 'unavailable').flat()], mayWiden: true },
     {
       plans: () => [inTurns(ease(blamed, ({ field }) => isTeacherCap(field)))],
     },
     { plans: () => [inTurns(easeField(blamed, 'maxPerDay', 'allowDouble'))] },
     { plans: () => [unfix(false)] },
-    { plans: () => (isAboutRooms ? otherRooms(index, rows) : []) },
+    {
+      plans: () => (isAboutRooms ? otherRooms(index, rows) : []),
+      mayWiden: true,
+    },
     {
       plans: () => handOvers(index, worthHandingOver(problem, rows), deadline),
     },
-    { plans: () => [newSpecialists(index, rows)] },
+    { plans: () => newSpecialists(index, rows) },
     { plans: () => [inTurns(easeField(blamed, 'doublesPerWeek'))] },
     { plans: () => [unfix(true)] },
-    { plans: () => [easeAll(), liftAll()], isFallback: true },
+    {
+      plans: () => [
+        easeAll(),
+        [...easeAll(), ...easeField(limits, 'roomIds').flat()],
+        liftAll(),
+      ],
+      isFallback: true,
+    },
     {
       plans: () => [longerDays(index), [...liftAll(), ...longerDays(index)]],
       isFallback: true,
       isDrastic: true,
     },
-    { plans: () => [cuts(index, rows)], isDrastic: true },
+    {
+      plans: () => [
+        [...easeField(limits, 'doublesPerWeek').flat(), ...cuts(index, rows)],
+      ],
+      isDrastic: true,
+    },
     {
       plans: () => [[...liftAll(), ...cuts(index, rows)]],
       isFallback: true,

@@ -1,5 +1,6 @@
 import { countBits, lowestBit } from '../../search/bits';
 import { slotNode, unitNode, type Allotment } from '../allotment';
+import { countDoubles } from '../counting/doubles';
 import { EACH_DAY, longestRun, slotsPastRun, unionOf } from '../masks';
 import { sharedHours, type Contest } from '../model';
 import { allot, allotOnBestDays, daysInUse } from '../supply';
@@ -79,6 +80,8 @@ function narrowRuns(
 /** Draws what follows from units sharing a teacher, class or rooms. False if they cannot. */
 export function narrowContest(contest: Contest, bounds: Bounds): boolean {
   const { maxDaysPerWeek, maxConsecutive } = sharedHours(contest);
+  const doubles = countDoubles(contest);
+  if (doubles.needed > doubles.room) return false;
   if (maxDaysPerWeek && !isComplete(allotOnBestDays(contest))) return false;
   return (
     narrowByMatching(contest, bounds) &&

@@ -1,18 +1,23 @@
 import { unique } from '@chalkweek/contract/collections';
 import type { School } from '@chalkweek/contract/school';
 import type { Attempt } from '../../search/attempt';
-import { blameWith, type Blamed } from '../blame';
+import { blameWith } from '../blame';
+import type { Conflict } from '../conflict';
+import { cliquesOf, crowdedCliques, crowdingIn } from '../counting/cliques';
 import { minimal } from '../minimal';
-import type { Model } from '../model';
+import { modelOf, type Model } from '../model';
+import { countedConflicts } from '../provers';
 import { rowsOf, subSchool } from '../subSchool';
 import { isPast, leisureUntil, quickTry, shareOf, type Effort } from '../trial';
 import { requirementIdsOf, type Unit } from '../units';
 import { refute } from './refute';
 
 /** How many of the hardest units to try by themselves, and how many with all their neighbours. */
-const SUSPECTS_ALONE = [4, 12, 36, 100];
+const SUSPECTS_ALONE = [4, 12, 36, 100, 200];
 const SUSPECTS_WITH_NEIGHBOURS = [1, 3, 9];
-const LARGEST_REGION = 200;
+const MOST_NEIGHBOURS = 100;
+const LARGEST_REGION = 500;
+const CLIQUE_SEEDS = 12;
 /** A proof is shrunk only by steps that are about as easy to prove as it was. */
 const SPARE_CHOICES = 200;
 
@@ -50,7 +55,7 @@ function regionsOf({ resources, units }: Model, suspects: Unit[]): Unit[][] {
       resources
         .filter(
           resource =>
-            resource.units.length <= LARGEST_REGION / 2 &&
+            resource.units.length <= MOST_NEIGHBOURS &&
             centre.some(unit => resource.units.includes(unit)),
         )
         .flatMap(resource => resource.units),
@@ -74,7 +79,7 @@ function shrink(
   proven: Unit[],
   choicesUsed: number,
   effort: TangleEffort,
-): Blamed {
+): Conflict {
   const deadline = leisureUntil(effort.hardDeadline);
   const isRefuted = (school: School, choices: number) =>
     refute(school, { deadline, choices }) === 'impossible';
@@ -89,6 +94,10 @@ function shrink(
     proven,
     units => !isPast(deadline) && stillImpossible(schoolOf(model, units)),
   );
+  // A count, if one shows it, makes the plainer sentence.
+  const small = modelOf(schoolOf(model, core));
+  const [counted] = [...countedConflicts(small), ...crowdedCliques(small)];
+  if (counted) return counted;
   const tangle = {
     kind: 'tangle',
     requirementIds: requirementIdsOf(core),
@@ -103,7 +112,7 @@ export function findTangle(
   model: Model,
   attempt: Attempt,
   effort: TangleEffort,
-): Blamed | undefined {
+): Conflict | undefined {
   const suspects = suspectsOf(model, attempt);
 
   const prove = (units: Unit[], choices: number, share: number) => {
@@ -118,6 +127,13 @@ export function findTangle(
     !quickTry(schoolOf(model, units), { ...effort, deadline }).complete &&
     !isPast(deadline);
 
+  for (const clique of cliquesOf(
+    model.units,
+    suspects.slice(0, CLIQUE_SEEDS),
+  )) {
+    const [crowded] = crowdingIn(clique);
+    if (crowded || isPast(effort.deadline)) return crowded;
+  }
   for (const region of regionsOf(model, suspects)) {
     if (!resists(region, effort.deadline)) continue;
     const atOnce = prove(region, 0, 1) ?? prove(region, SPARE_CHOICES, 0.2);

@@ -6,9 +6,10 @@ import type { SchoolIndex } from '../../schoolIndex';
 import type { Blamed } from '../blame';
 import { likenessOf, type Problem } from '../problems';
 import { rowsOf } from '../subSchool';
-import { leadsOf, limitsInWords } from './limitWords';
+import { leadsOf } from './limitWords';
 import { Naming, periodsInWords } from './naming';
 import { shortageSentence } from './shortageSentence';
+import { tangleSentence } from './tangleSentence';
 
 function closedPin(
   naming: Naming,
@@ -66,6 +67,7 @@ function sentenceFor(naming: Naming, proof: Blamed): string {
     case 'staffing':
       return t('causes.staffing', {
         ...words,
+        count: room,
         subjects: naming.rows('subjects', proof.subjectIds),
       });
     case 'blockSeats':
@@ -86,12 +88,12 @@ function sentenceFor(naming: Naming, proof: Blamed): string {
     case 'pinsTouch':
       return t('causes.pin.touching', { ...words, lessons: lessons() });
     case 'pinsCollide':
-      return t(
-        proof.owner.ids.length > 1
-          ? 'causes.pin.collideInPool'
-          : 'causes.pin.collide',
-        { ...words, lessons: lessons() },
-      );
+      return proof.owner.ids.length > 1
+        ? t('causes.pin.collideInPool', {
+            ...words,
+            lessons: naming.lessons(rows),
+          })
+        : t('causes.pin.collide', { ...words, lessons: lessons() });
     case 'pinsOverwork':
       return t(`causes.pin.${proof.cap}`, words);
     case 'uncovered':
@@ -100,13 +102,7 @@ function sentenceFor(naming: Naming, proof: Blamed): string {
         classes: naming.rows('classes', proof.classIds),
       });
     case 'tangle':
-      return t(
-        proof.limits.length > 0 ? 'causes.tangleGiven' : 'causes.tangle',
-        {
-          lessons: lessons(),
-          limits: limitsInWords(naming, proof),
-        },
-      );
+      return tangleSentence(naming, proof);
     default:
       return shortageSentence(naming, proof);
   }

@@ -1,10 +1,11 @@
 import { unique } from '@chalkweek/contract/collections';
 import { listOf, weekdayName } from '@chalkweek/contract/phrases';
+import type { Requirement } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { weekOf } from '../../search/bits';
 import type { Blamed } from '../blame';
 import { modelOf } from '../model';
-import { slotsOfKind } from '../pools';
+import { slotsOfKind, type Owner } from '../pools';
 import { subSchool } from '../subSchool';
 import { leadsOf, limitsInWords } from './limitWords';
 import { periodsInWords, type Naming } from './naming';
@@ -13,6 +14,8 @@ type Short = Extract<
   Blamed,
   { kind: 'cramped' | 'overfull' | 'squeeze' | 'clique' }
 >;
+
+const isOfDoubles = (proof: Short) => 'of' in proof && proof.of === 'doubles';
 
 const daysInWords = (count: number) => t('causes.days', { count });
 
@@ -69,8 +72,27 @@ function whatIsShared({ index }: Naming, { requirementIds }: Short) {
   );
 }
 
+/** An owner's lessons, without saying one class or subject over and over. */
+function ownLessons(
+  naming: Naming,
+  rows: Requirement[],
+  { table, ids }: Owner,
+) {
+  const classIds = unique(rows.map(row => row.classId));
+  const subjectIds = unique(rows.map(row => row.subjectId));
+  if (table === 'classes' && classIds.join() === ids.join())
+    return naming.rows('subjects', subjectIds);
+  if (subjectIds.length > 1 || classIds.length < 3) return naming.lessons(rows);
+  return t('causes.oneSubject', {
+    subject: naming.rows('subjects', subjectIds),
+    classes: naming.rows('classes', classIds),
+  });
+}
+
 function need(naming: Naming, proof: Short): string {
-  const leads = leadsOf(naming.index, proof);
+  const leads = leadsOf(naming.index, proof).filter(
+    row => !isOfDoubles(proof) || row.doublesPerWeek,
+  );
   const subjects = () =>
     naming.rows(
       'subjects',
@@ -98,7 +120,10 @@ function need(naming: Naming, proof: Short): string {
         day: weekdayName(proof.weekday),
       })
     : overWeek;
-  const lessons = naming.lessons(leads);
+  const lessons =
+    proof.kind === 'squeeze'
+      ? ownLessons(naming, leads, proof.owner)
+      : naming.lessons(leads);
   if (proof.kind === 'cramped')
     return t('causes.need.alone', { lessons, amount });
   if (proof.kind === 'clique')
@@ -122,7 +147,8 @@ function need(naming: Naming, proof: Short): string {
 
 function supply(naming: Naming, proof: Short): string {
   const { limits, room } = proof;
-  if (limits.length === 0) return t('causes.supply.week', { count: room });
+  const given = limitsInWords(naming, proof);
+  if (!given) return t('causes.supply.week', { count: room });
   if (
     proof.kind === 'overfull' &&
     limits.every(({ field }) => field === 'unavailable')
@@ -133,13 +159,28 @@ function supply(naming: Naming, proof: Short): string {
   }
   return t('causes.supply.limited', {
     count: room,
-    limits: limitsInWords(naming, proof),
+    limits: given,
   });
 }
 
-export const shortageSentence = (naming: Naming, proof: Short): string =>
-  tooFewDays(naming, proof) ??
-  t('causes.shortage', {
+/** Single lessons that crowd out doubles, and that no limit brings into the sentence. */
+function unnamedSingles({ index }: Naming, proof: Short) {
+  const isNamed = ({ id }: Requirement) =>
+    proof.limits.some(limit => limit.id === id);
+  return isOfDoubles(proof)
+    ? leadsOf(index, proof).filter(
+        row => !row.doublesPerWeek && !index.blockOf(row).some(isNamed),
+      )
+    : [];
+}
+
+export function shortageSentence(naming: Naming, proof: Short): string {
+  const byDays = tooFewDays(naming, proof);
+  if (byDays) return byDays;
+  const words = {
     need: need(naming, proof),
     supply: supply(naming, proof),
-  });
+    others: naming.lessons(unnamedSingles(naming, proof)),
+  };
+  return t(words.others ? 'causes.shortageBeside' : 'causes.shortage', words);
+}
