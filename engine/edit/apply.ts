@@ -13,6 +13,16 @@ const valueOf = (lesson: Lesson) =>
     lesson.locked ?? false,
   ].join('\0');
 
+const placesOf = (lessons: Lesson[]) =>
+  lessons
+    .map(lesson => `${lesson.requirementId}@${timeKey(lesson)}`)
+    .sort()
+    .join();
+
+/** Moves that only trade like for like leave the week as it was. */
+export const changesNothing = ({ removed, added }: Edit) =>
+  placesOf(removed) === placesOf(added);
+
 export const reversed = ({ removed, added, staffing }: Edit): Edit => ({
   removed: added,
   added: removed,

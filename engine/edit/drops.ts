@@ -4,7 +4,8 @@ import type { Lesson } from '@chalkweek/contract/timetable';
 import { t } from '@chalkweek/contract/words';
 import { namesOf } from '../names';
 import { sameTime, type SchoolIndex, timeKey } from '../schoolIndex';
-import { penaltyChange, refusalOf } from './judge';
+import { changesNothing } from './apply';
+import { objectionTo, penaltyChange, refusalOf } from './judge';
 import { editOf, type Move } from './moves';
 import {
   covers,
@@ -27,7 +28,7 @@ export interface Allowed {
 }
 export interface Refused {
   moves: Move[];
-  reason: string;
+  reason(): string;
 }
 export type Drop = Allowed | Refused;
 
@@ -99,14 +100,15 @@ function dropOf(
   timetable: Timetable,
   shown: readonly Lesson[],
   move: Move,
-): Drop {
+): Drop | undefined {
   const swaps = swapsAfter(timetable, shown, [move]).sort(
     (a, b) => a.length - b.length,
   );
   const refusals: Refused[] = [];
   for (const moves of swaps.length > 0 ? swaps : [[move]]) {
     const edit = editOf(timetable, moves);
-    const reason = refusalOf(timetable, edit);
+    if (changesNothing(edit)) return undefined;
+    const reason = objectionTo(timetable, edit);
     if (!reason) return allow(timetable, moves, edit);
     refusals.push({ moves, reason });
   }
@@ -114,8 +116,9 @@ function dropOf(
 }
 
 /**
- * What comes of dropping a piece on each period, by `timeKey`. It swaps with
- * the `shown` lessons there. `grip` is 1 for a double held by its second half.
+ * What comes of dropping a piece on each period where that changes anything, by
+ * `timeKey`. It swaps with the `shown` lessons there. `grip` is 1 for a double
+ * held by its second half.
  */
 export function dropsOf(
   timetable: Timetable,
@@ -129,8 +132,8 @@ export function dropsOf(
     const starts = timesOf(piece, later(time, 1 - piece.length));
     if (grip === 0) starts.reverse();
     const to = starts.find(start => fitsAt(index, piece, start)) ?? time;
-    if (sameTime(to, piece.start)) continue;
-    drops.set(timeKey(time), dropOf(timetable, shown, { piece, to }));
+    const drop = dropOf(timetable, shown, { piece, to });
+    if (drop) drops.set(timeKey(time), drop);
   }
   return drops;
 }

@@ -90,11 +90,11 @@ export function brokenBy(
   return clashes.length > 0 ? clashes : addedInWeek(timetable, edit, next);
 }
 
-/** Why an edit may not be made, if it may not. The grid and the server both ask this. */
-export function refusalOf(
+/** Nothing if an edit may be made. Otherwise a way to say why not, as words cost more than the check. */
+export function objectionTo(
   timetable: Timetable,
   edit: Edit,
-): string | undefined {
+): (() => string) | undefined {
   const { index } = timetable;
   const locked = edit.removed.find(
     lesson =>
@@ -108,15 +108,20 @@ export function refusalOf(
   );
   if (locked) {
     const names = namesOf(index);
-    return t('grid.refused.locked', {
-      lesson: names.requirement(locked.requirementId),
-      time: names.slot(locked),
-    });
+    return () =>
+      t('grid.refused.locked', {
+        lesson: names.requirement(locked.requirementId),
+        time: names.slot(locked),
+      });
   }
   const next = indexAfter(timetable, edit);
   const [broken] = brokenBy(timetable, edit, next);
-  return broken && describeViolation(next, broken);
+  return broken && (() => describeViolation(next, broken));
 }
+
+/** Why an edit may not be made, if it may not. The grid and the server both ask this. */
+export const refusalOf = (timetable: Timetable, edit: Edit) =>
+  objectionTo(timetable, edit)?.();
 
 /** How far an edit moves the penalty. Below 0 is better. */
 export function penaltyChange(timetable: Timetable, edit: Edit) {

@@ -26,8 +26,10 @@ export const later = ({ weekday, slotIndex }: Time, periods: number): Time => ({
 export const timesOf = ({ length }: Piece, start: Time) =>
   length === 1 ? [start] : [start, later(start, 1)];
 
-export const covers = (piece: Piece, start: Time, time: Time) =>
-  timesOf(piece, start).some(own => sameTime(own, time));
+export const covers = ({ length }: Piece, start: Time, time: Time) =>
+  time.weekday === start.weekday &&
+  time.slotIndex >= start.slotIndex &&
+  time.slotIndex < start.slotIndex + length;
 
 /** Every period that is not a break. */
 export const periodsOf = ({ week }: SchoolIndex): Time[] =>

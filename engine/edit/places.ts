@@ -26,7 +26,7 @@ export const isMovable = ({ requirements }: SchoolIndex, { lessons }: Piece) =>
         ?.fixedSlots?.some(time => sameTime(time, lesson)),
   );
 
-export function prospectsOf(timetable: Timetable, piece: Piece): Prospects {
+function findProspects(timetable: Timetable, piece: Piece): Prospects {
   const { index, of } = timetable;
   const teacherIds = unique(piece.lessons.map(lesson => lesson.teacherId));
   const classIds = unique(
@@ -72,4 +72,13 @@ export function prospectsOf(timetable: Timetable, piece: Piece): Prospects {
       displaced.every(other => isMovable(index, other)),
     );
   return { people: new Set(people), places };
+}
+
+// A piece belongs to one timetable, so its prospects never change.
+const known = new WeakMap<Piece, Prospects>();
+
+export function prospectsOf(timetable: Timetable, piece: Piece): Prospects {
+  const prospects = known.get(piece) ?? findProspects(timetable, piece);
+  known.set(piece, prospects);
+  return prospects;
 }

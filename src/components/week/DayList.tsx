@@ -47,6 +47,7 @@ function PeriodRow(frame: { dayName: string; slot: Slot; cell: WeekCell }) {
   const { slot, cell } = frame;
   const { lessons, mark, dimmed } = cell;
   const hidden = lessons.length - LESSONS_SHOWN;
+  const unused = slot.kind === 'activity' ? 'activity' : 'free';
   const isQuiet = dimmed || lessons.length === 0;
   const tone = mark?.tone ?? (isQuiet ? 'neutral' : 'primary');
   const backgroundColor = mark ? tones[tone].tint : tones[tone].wash;
@@ -85,7 +86,7 @@ function PeriodRow(frame: { dayName: string; slot: Slot; cell: WeekCell }) {
         )}
         {lessons.length === 0 && (
           <Text variant="caption" muted>
-            {t(cell.unavailable ? 'grid.week.unavailable' : 'grid.week.free')}
+            {t(`grid.week.${cell.unavailable ? 'unavailable' : unused}`)}
           </Text>
         )}
         {cell.note ? (

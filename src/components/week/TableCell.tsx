@@ -1,7 +1,7 @@
 import type { Slot } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { StyleSheet, View } from 'react-native';
-import { radii, space } from '../../theme/tokens';
+import { radii, sizes, space, typography } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Accent, CellFrame, Flags } from './parts';
 import type { WeekCell } from './types';
@@ -30,19 +30,18 @@ export function TableCell({ compact, ...frame }: Props) {
           </Text>
           {!compact && flags}
         </View>
-        <Text
-          variant="label"
-          muted={dimmed}
-          numberOfLines={1}
-          style={[
-            styles.title,
-            lessons.every(own => own.struck) && styles.struck,
-          ]}
-        >
-          {title}
-        </Text>
+        {lessons.length > 0 && (
+          <Text
+            variant="label"
+            muted={dimmed}
+            numberOfLines={1}
+            style={lessons.every(own => own.struck) && styles.struck}
+          >
+            {title}
+          </Text>
+        )}
         <View style={styles.line}>
-          {!(compact && mark?.label) && (
+          {!(compact && mark) && (
             <Text grow variant="fine" muted numberOfLines={1}>
               {detail || closed}
             </Text>
@@ -65,14 +64,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.xs,
     minWidth: 0,
-    minHeight: 62,
+    minHeight: sizes.target,
     padding: 5,
     paddingHorizontal: space.xs,
     borderRadius: radii.sm,
   },
   compact: { gap: 3, paddingHorizontal: 3 },
   words: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  title: { minHeight: 18 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: typography.fine.lineHeight,
+  },
   struck: { textDecorationLine: 'line-through' },
 });

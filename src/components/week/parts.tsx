@@ -32,7 +32,11 @@ export function CellFrame({
     style,
     cell.lessons.length === 0 && styles.empty,
     (cell.unavailable || cell.dimmed) && styles.closed,
-    tone && { backgroundColor: tone.wash, borderColor: tone.tint },
+    tone &&
+      !cell.mark?.untinted && {
+        backgroundColor: tone.wash,
+        borderColor: tone.tint,
+      },
     cell.outlined && [
       styles.outlined,
       { borderColor: ink, boxShadow: `0 0 0 1px ${ink}` },

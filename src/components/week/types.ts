@@ -30,7 +30,7 @@ export interface WeekLesson {
 export interface WeekCell {
   lessons: readonly WeekLesson[];
   /** Tints the cell and labels it. A substitution's tone is `warning`. */
-  mark?: { tone: Tone; icon?: IconName; label?: string };
+  mark?: { tone: Tone; icon?: IconName; label?: string; untinted?: boolean };
   /** A line of its own under the lessons, such as "Covering for Ada Okafor". */
   note?: string;
   /** Spoken after the rest, in place of the mark's label. */

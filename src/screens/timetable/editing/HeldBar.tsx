@@ -15,7 +15,7 @@ import { LessonFields } from './LessonFields';
 import type { Verdict } from './useDrops';
 import type { Editor } from './useEditor';
 import type { Held } from './useHeld';
-import { LOOKS, showVerdict } from './wording';
+import { explainVerdict, kindOf, LOOKS } from './wording';
 
 const LEGEND = ['better', 'same', 'worse', 'chain', 'refused'] as const;
 
@@ -35,15 +35,16 @@ export function HeldBar({ grid, editor, zones, held, aimed, fault }: Props) {
   const [isOpen, setOpen] = useState(false);
   const { piece, face } = held;
   const { heldName: lesson, isLocked, stuck, outcome } = editor;
-  const verdict = isWide && aimed ? showVerdict(aimed) : undefined;
-  const message = verdict?.hint ?? stuck ?? fault;
+  const verdict = isWide ? aimed : undefined;
+  const message = verdict ? explainVerdict(verdict) : (stuck ?? fault);
+  const ownTone = stuck ? 'neutral' : 'danger';
   const isRepeat = outcome?.isRefusal && message?.includes(outcome.message);
 
   const guide =
     message && !isRepeat ? (
       <Text
         variant="caption"
-        tone={verdict?.mark.tone ?? (stuck ? 'neutral' : 'danger')}
+        tone={verdict ? LOOKS[kindOf(verdict)].tone : ownTone}
         numberOfLines={verdict && 1}
       >
         {message}

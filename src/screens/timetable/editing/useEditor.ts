@@ -2,6 +2,7 @@ import type { Edit } from '@chalkweek/contract/api/edits';
 import type { Time } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { amended } from '@chalkweek/engine/edit/amend';
+import { bestChain } from '@chalkweek/engine/edit/chain';
 import type { Allowed } from '@chalkweek/engine/edit/drops';
 import { editOf } from '@chalkweek/engine/edit/moves';
 import type { Piece } from '@chalkweek/engine/edit/pieces';
@@ -49,14 +50,14 @@ export function useEditor(versionId: string, grid: Grid) {
   }
 
   function dropAt(time: Time) {
-    const verdict = verdictAt(time, true);
+    const verdict = verdictAt(time);
     if (verdict && 'edit' in verdict) {
       moveHeld(verdict.edit, describeDrop(names, verdict));
     } else if (verdict) {
       report({
-        message: verdict.reason,
+        message: verdict.reason(),
         isRefusal: true,
-        chain: verdict.chain,
+        chain: bestChain(timetable, verdict.moves[0]),
       });
     } else if (stuck && !(held?.time && sameTime(held.time, time))) {
       report({ message: stuck, isRefusal: true });

@@ -51,9 +51,26 @@ export function describeDrop(
     : t('grid.done.moved', { lesson, time });
 }
 
-export function showVerdict(
-  verdict: Verdict,
-): Required<Pick<WeekCell, 'mark' | 'hint'>> & Pick<WeekCell, 'dimmed'> {
+export function kindOf(verdict: Verdict) {
+  if ('change' in verdict) {
+    return trendOf(verdict);
+  }
+  return verdict.chainLength ? 'chain' : 'refused';
+}
+
+export function explainVerdict(verdict: Verdict): string {
+  if ('change' in verdict) {
+    return t(`grid.verdict.${trendOf(verdict)}`, {
+      points: Math.abs(verdict.change),
+    });
+  }
+  const { reason, chainLength: count } = verdict;
+  return count
+    ? t('grid.verdict.refusedButChain', { reason: reason(), count })
+    : reason();
+}
+
+export function showVerdict(verdict: Verdict): Partial<WeekCell> {
   if ('change' in verdict) {
     const trend = trendOf(verdict);
     const points = Math.abs(verdict.change);
@@ -62,22 +79,13 @@ export function showVerdict(
       same: undefined,
       worse: `+${points}`,
     }[trend];
-    return {
-      mark: { ...LOOKS[trend], label },
-      hint: t(`grid.verdict.${trend}`, { points }),
-    };
+    return { mark: { ...LOOKS[trend], label }, hint: explainVerdict(verdict) };
   }
-  const { reason, chain } = verdict;
-  if (!chain) {
-    return {
-      mark: LOOKS.refused,
-      hint: t('grid.verdict.refused', { reason }),
-      dimmed: true,
-    };
-  }
-  const count = chain.moves.length;
-  return {
-    mark: { ...LOOKS.chain, label: String(count) },
-    hint: t('grid.verdict.chain', { reason, count }),
-  };
+  const count = verdict.chainLength;
+  return count
+    ? {
+        mark: { ...LOOKS.chain, label: String(count), untinted: true },
+        hint: t('grid.verdict.chain', { count }),
+      }
+    : { mark: LOOKS.refused, hint: t('grid.verdict.refused'), dimmed: true };
 }
