@@ -1,6 +1,6 @@
 import { t } from '@chalkweek/contract/words';
 import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { invalidFields } from './refusal';
 
 const MOST_FIELDS = 50;
@@ -47,7 +47,12 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   };
 
 /** Parsing drops whatever the contract does not name, so a whole row is safe to return. */
-export const compileSerializer: FastifySerializerCompiler<z.ZodType> =
-  ({ schema }) =>
-  reply =>
-    JSON.stringify(schema.parse(reply));
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
+  schema,
+}) => {
+  let compiled: z.ZodType | undefined;
+  return reply => {
+    compiled ??= z.compile(schema);
+    return JSON.stringify(compiled.parse(reply));
+  };
+};
