@@ -30,7 +30,7 @@ export const linkingOf = (names: ScreenName[]) =>
 export function stateOf(name: ScreenName, params?: object) {
   const route = { name, params };
   if (!isSection(name)) {
-    return { routes: [{ name: 'Home' }, route] };
+    return { index: 1, routes: [{ name: 'Home' }, route] };
   }
   const tabs = { name: 'Tabs', state: { routes: [route] } };
   return { routes: [{ name: 'Home', state: { routes: [tabs] } }] };
