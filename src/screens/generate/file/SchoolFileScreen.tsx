@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/screen/Screen';
 import { Loaded } from '../../../components/states/Loaded';
 import { linkTo } from '../../../navigation/linkTo';
+import { InviteAll } from '../../accounts/InviteAll';
 import { StatusCard } from '../StatusCard';
 import { ExportCard } from './ExportCard';
 import { ImportCard } from './ImportCard';
@@ -18,6 +19,7 @@ export default function SchoolFileScreen() {
         {({ counts }) => (
           <>
             <ImportCard isEmpty={isEmptySetup(counts)} />
+            <InviteAll />
             <StatusCard
               icon="file-table-outline"
               tone="primary"
