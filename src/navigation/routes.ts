@@ -33,7 +33,7 @@ export type ScreenParams = {
     action?: 'import';
   };
   SchoolFile: NoParams;
-  Generate: { jobId?: string };
+  Generate: Pick<GridParams, 'view' | 'id'>;
   Versions: NoParams;
   Grid: GridParams;
   Cover: {

@@ -4,10 +4,13 @@ import { t } from '@chalkweek/contract/words';
 
 const COUNTED = ['classes', 'teachers', 'rooms', 'periods'] as const;
 
+const unbroken = (words: string) => words.replace(/ /g, '\u00A0');
+
 /** "24 classes · 41 teachers · 860 periods a week" */
 export const describeCounts = (counts: SetupCounts) =>
   COUNTED.filter(part => counts[part] > 0)
     .map(part => t(`generate.counts.${part}`, { count: counts[part] }))
+    .map(unbroken)
     .join(' · ');
 
 /** By the server's clock alone, since the device's may be wrong. */

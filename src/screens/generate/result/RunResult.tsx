@@ -3,15 +3,13 @@ import {
   isUnderWay,
 } from '@chalkweek/contract/api/generation';
 import type { Score } from '@chalkweek/contract/timetable';
-import { indexSchool } from '@chalkweek/engine/schoolIndex';
-import { scoreBearers } from '@chalkweek/engine/score/bearers';
-import { scoreLessons } from '@chalkweek/engine/validate';
 import { useMemo } from 'react';
 import { useJobDraft } from '../../../api/generation';
 import { Loaded } from '../../../components/states/Loaded';
 import { DraftCard } from './DraftCard';
 import { MovedLessons } from './MovedLessons';
 import { ScoreCard } from './ScoreCard';
+import { standingOf } from './standing';
 import { WeekPreview } from './WeekPreview';
 
 interface Props {
@@ -24,17 +22,7 @@ interface Props {
 /** A run's timetable, from the moment that it has one. */
 export function RunResult({ job, versionId, score, isOutdated }: Props) {
   const { draft, final } = useJobDraft(job, versionId);
-  // Scored here, so that the parts and their bearers still agree after an edit.
-  const standing = useMemo(() => {
-    if (!final) {
-      return undefined;
-    }
-    const index = indexSchool(final.school);
-    return {
-      score: scoreLessons(index, final.lessons),
-      bearers: scoreBearers(index, final.lessons),
-    };
-  }, [final]);
+  const standing = useMemo(() => final && standingOf(final), [final]);
   const moved = final?.generationReport?.moved;
 
   return (
@@ -49,9 +37,8 @@ export function RunResult({ job, versionId, score, isOutdated }: Props) {
       )}
       {moved && <MovedLessons school={final.school} moved={moved} />}
       <ScoreCard
-        versionId={versionId}
         score={standing?.score ?? score}
-        bearers={standing?.bearers}
+        standing={standing}
         firstPenalty={job.firstPenalty ?? score.penalty}
       />
       <Loaded query={draft}>

@@ -3,50 +3,41 @@ import {
   SCORE_WEIGHTS,
   type ScorePart,
 } from '@chalkweek/contract/timetable';
-import {
-  type Bearer,
-  describeScorePart,
-} from '@chalkweek/engine/score/bearers';
+import { describeScorePart } from '@chalkweek/engine/score/bearers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/choices';
 import { Icon } from '../../../components/Icon';
 import { Column, Row, Tiles } from '../../../components/layout';
-import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { linkTo } from '../../../navigation/linkTo';
 import { colours, radii, space, tones } from '../../../theme/tokens';
+import type { Standing } from './standing';
 
 const PARTS = Object.keys(SCORE_WEIGHTS) as ScorePart[];
-const GRID_VIEWS = { classes: 'class', teachers: 'teacher' } as const;
 
-function Bearers({
-  bearers,
-  versionId,
-}: {
-  bearers: Bearer[];
-  versionId: string;
-}) {
+function Bearers({ standing, part }: { standing: Standing; part: ScorePart }) {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="none" style={styles.bearers}>
+    <Column gap="xs">
       <Text variant="caption" muted>
         {t('generate.score.bearers')}
       </Text>
-      {bearers.map(({ table, id, name, amount }) => (
-        <Tappable
-          key={id}
-          {...linkTo('Grid', { versionId, view: GRID_VIEWS[table], id })}
-          style={styles.bearer}
-        >
-          <Text variant="label" tone="primary">
-            {t('generate.score.bearer', { name, amount })}
-          </Text>
-        </Tappable>
-      ))}
-    </Row>
+      <Row wrap gap="xs">
+        {standing.bearers[part].map(bearer => (
+          <Chip
+            key={bearer.id}
+            label={t('generate.score.bearer', {
+              name: bearer.name,
+              amount: bearer.amount,
+            })}
+            {...standing.linkToWeekOf(bearer)}
+          />
+        ))}
+      </Row>
+    </Column>
   );
 }
 
@@ -76,14 +67,13 @@ function Penalty({ penalty, first }: { penalty: number; first: number }) {
 }
 
 interface Props {
-  versionId: string;
   score: Score;
   firstPenalty: number;
   /** Left out while the timetable is still changing. */
-  bearers?: Record<ScorePart, Bearer[]>;
+  standing?: Standing;
 }
 
-export function ScoreCard({ versionId, score, firstPenalty, bearers }: Props) {
+export function ScoreCard({ score, firstPenalty, standing }: Props) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
@@ -93,7 +83,7 @@ export function ScoreCard({ versionId, score, firstPenalty, bearers }: Props) {
         {PARTS.map(part => {
           const count = score[part] * SCORE_WEIGHTS[part];
           return (
-            <Column key={part} gap="none" style={styles.part}>
+            <Column key={part} gap="xs" style={styles.part}>
               <Row align="flex-start">
                 <Text grow>{describeScorePart(part, score[part])}</Text>
                 {count > 0 ? (
@@ -102,8 +92,8 @@ export function ScoreCard({ versionId, score, firstPenalty, bearers }: Props) {
                   <Icon name="check-circle" colour={tones.success.ink} />
                 )}
               </Row>
-              {bearers && count > 0 && (
-                <Bearers bearers={bearers[part]} versionId={versionId} />
+              {standing && count > 0 && (
+                <Bearers standing={standing} part={part} />
               )}
             </Column>
           );
@@ -120,12 +110,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radii.md,
     backgroundColor: colours.page,
-  },
-  bearers: { marginBottom: -space.sm },
-  bearer: {
-    justifyContent: 'center',
-    maxWidth: '100%',
-    paddingHorizontal: space.xs,
-    borderRadius: radii.sm,
   },
 });
