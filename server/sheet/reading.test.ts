@@ -76,6 +76,8 @@ test.each(
     'a title': csvOf(TITLED, ';'),
     '4.0 for 4': csvOf(numbersAs('.0')),
     '4,0 for 4': csvOf(numbersAs(',0'), ';'),
+    '4E+00 for 4': csvOf(numbersAs('E+00')),
+    'a total': csvOf([...CLEAN, ['Total', '', 9]]),
     'split accents': csvOf(CLEAN).normalize('NFD'),
     'XLSX numbers': workbookOf({ rows: CLEAN }),
     'XLSX numbers as text': workbookOf({ rows: numbersAs(',0') }),

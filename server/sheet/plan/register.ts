@@ -7,8 +7,13 @@ interface Named {
   name: string;
 }
 
+/** What is left of a name without the ways in which people type it differently. */
 export const nameKey = (name: string) =>
-  tidy(name).toLowerCase().replace(/[‘’]/g, "'");
+  tidy(name)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\.$/, '');
 
 /** Finds the rows of one of a school's lists by name, and adds to the list those that it lacks. */
 export class Register<Row extends Named> {

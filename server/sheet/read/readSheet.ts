@@ -1,4 +1,4 @@
-import { SHEET_LIMITS } from '@chalkweek/contract/api/sheet';
+import { SHEET_LIMITS, type SheetColumn } from '@chalkweek/contract/api/sheet';
 import { LIMITS } from '@chalkweek/contract/limits';
 import { t } from '@chalkweek/contract/words';
 import { invalid } from '../../http/refusal';
@@ -10,6 +10,7 @@ import { type Cell, type Header, tidy } from './table';
 import { readWorkbook } from './workbook';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+const TOTAL = /^(sub|grand )?totals?:?$/i;
 
 export interface Sheet {
   header: Header;
@@ -25,6 +26,11 @@ const holdsValues = (cells: Cell[], { headings, meanings }: Header) =>
     return text && text !== headings[position];
   });
 
+function isTotal(cells: Cell[], { meanings }: Header) {
+  const textIn = (column: SheetColumn) => cells[meanings.indexOf(column)] ?? '';
+  return TOTAL.test(tidy(`${textIn('class')} ${textIn('subject')}`));
+}
+
 /** Reads a CSV or XLSX file, or refuses it as a whole. */
 export async function readSheet(bytes: Buffer): Promise<Sheet> {
   const megabytes = SHEET_LIMITS.fileMegabytes;
@@ -38,10 +44,11 @@ export async function readSheet(bytes: Buffer): Promise<Sheet> {
   const { header } = table;
   refuseUnlessClear(header);
 
-  const filled = [...table.rows.keys()].filter(
-    position =>
-      position > header.position && holdsValues(table.rows[position], header),
-  );
+  const filled = [...table.rows.entries()]
+    .slice(header.position + 1)
+    .filter(
+      ([, cells]) => holdsValues(cells, header) && !isTotal(cells, header),
+    );
   if (
     table.rows.length > SHEET_LIMITS.rows ||
     filled.length > LIMITS.requirements
@@ -52,13 +59,9 @@ export async function readSheet(bytes: Buffer): Promise<Sheet> {
   if (filled.length === 0) throw invalid(t('sheet.refused.noRows'));
 
   const problems: Problem[] = [];
-  const rows = filled.flatMap(position => {
+  const rows = filled.flatMap(([position, cells]) => {
     const row = position + 1;
-    const values = readRow(
-      table.rows[position],
-      header,
-      complaintsAbout(row, problems),
-    );
+    const values = readRow(cells, header, complaintsAbout(row, problems));
     return values ? { ...values, row } : [];
   });
   return { header, rows, problems };

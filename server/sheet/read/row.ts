@@ -9,8 +9,8 @@ import * as z from 'zod';
 import type { Complain } from '../problems';
 import { type Cell, type Header, shortened, tidy } from './table';
 
-// Three noughts could be a thousand.
-const WHOLE_NUMBER = /^\d+([.,]00?)?$/;
+// Three digits after the mark could be thousands.
+const NUMBER = /^\d+([.,](?!\d{3}$)\d+)?(e[+-]\d+)?$/i;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const GARBLED = /[\p{Cc}\p{Cs}\uFFFD]/u;
 const DASH = /^[-–—]$/;
@@ -18,14 +18,17 @@ const LONGEST_ROOM_LIST = 10_000;
 
 const { shape } = requirementSchema;
 
+const numberIn = (text: string) =>
+  NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN;
+
 const wholeNumber = z
   .string()
   .normalize('NFKC')
-  .regex(WHOLE_NUMBER, {
-    error: ({ input = '' }) =>
-      t('sheet.cell.wholeNumber', { text: shortened(input) }),
+  .refine(text => Number.isInteger(numberIn(text)), {
+    error: ({ input }) =>
+      t('sheet.cell.wholeNumber', { text: shortened(String(input)) }),
   })
-  .transform(digits => parseInt(digits, 10));
+  .transform(numberIn);
 
 const yesOrNo = z.stringbool({
   truthy: ['yes', 'y', 'true'],
