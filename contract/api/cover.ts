@@ -26,6 +26,7 @@ export const lessonDetailsSchema = z.object({
   slot: slotSchema,
   className: z.string(),
   subjectName: z.string(),
+  subjectCode: z.string(),
   colour: z.string(),
   roomName: z.string().nullable(),
 });

@@ -7,12 +7,7 @@ import { notifyTeachers } from '../notifications/notifyTeachers';
 import type { CoverChange } from './context';
 import type { SubstitutionRow } from './tables';
 
-type Topic =
-  | 'coverAsked'
-  | 'coverAccepted'
-  | 'coverDeclined'
-  | 'dutyCancelled'
-  | 'coverLost';
+type Topic = 'coverAsked' | 'coverDeclined' | 'dutyCancelled' | 'coverLost';
 
 function noticeOf(topic: Topic, row: SubstitutionRow, cause = '') {
   const facts = {
@@ -73,20 +68,14 @@ export const tellAbsentTeachers = (
     })),
   );
 
-export const tellAdminsOfAnswer = (
+export const tellAdminsOfDecline = (
   { tx, school }: CoverChange,
   row: SubstitutionRow,
 ) =>
   notify(
     tx,
     { role: 'school_admin' },
-    {
-      schoolId: school.id,
-      ...noticeOf(
-        row.status === 'declined' ? 'coverDeclined' : 'coverAccepted',
-        row,
-      ),
-    },
+    { schoolId: school.id, ...noticeOf('coverDeclined', row) },
   );
 
 /** One notice for them all, which leads to the earliest. */

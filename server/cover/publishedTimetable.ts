@@ -44,6 +44,7 @@ function resolve(snapshot: School, rows: (typeof lessons.$inferSelect)[]) {
       slot: found(index.slotAt(row)),
       className: names.class(classId),
       subjectName: subject.name,
+      subjectCode: subject.code,
       colour: subject.colour,
       roomName: roomId && names.room(roomId),
     };

@@ -7,7 +7,7 @@ import { accessDenied, conflict, found, invalid, stale } from '../http/refusal';
 import type { Member } from '../http/route';
 import { loadVacancy } from './candidates';
 import { type CoverChange, markSchedulesChanged } from './context';
-import { tellAdminsOfAnswer, tellSubstitutes } from './coverNotices';
+import { tellAdminsOfDecline, tellSubstitutes } from './coverNotices';
 import {
   lessonColumns,
   substitutionReader,
@@ -104,8 +104,7 @@ export async function decideSubstitution(
   if (cancels) {
     const cause = t('notifications.sent.causes.byAdmin');
     await tellSubstitutes(change, 'dutyCancelled', [row], cause);
-  } else {
-    await tellAdminsOfAnswer(change, row);
   }
+  if (status === 'declined') await tellAdminsOfDecline(change, row);
   return asOfNow(row);
 }

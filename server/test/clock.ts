@@ -9,6 +9,9 @@ export function testClock() {
     set(instant: string) {
       stopped = new Date(instant);
     },
+    release() {
+      stopped = undefined;
+    },
     advance(duration: moment.DurationInputObject) {
       stopped = moment.utc(now()).add(duration).toDate();
     },

@@ -29,7 +29,7 @@ export const cover = {
     action: 'Suggest',
     actionFor: 'Suggest cover for {{course}}, {{slot}}',
     title: 'Cover {{course}}',
-    hint: 'Choose a teacher to ask them. The best match is first.',
+    hint: 'Choose who to ask. The best match is first.',
     assign: 'Assign {{name}}, score {{score}}. {{why}}',
     score: 'Score',
     teaches: 'Teaches {{subject}}',

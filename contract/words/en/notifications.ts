@@ -18,7 +18,6 @@ export const notifications = {
       title: 'Can you cover {{course}}?',
       body: '{{duty}}, for {{absent}}.',
     },
-    coverAccepted: { title: '{{name}} accepted cover', body: '{{duty}}.' },
     coverDeclined: {
       title: '{{name}} declined cover',
       body: '{{duty}} is uncovered again.',

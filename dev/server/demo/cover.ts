@@ -15,6 +15,8 @@ import {
 } from '../../../server/cover/substitute';
 
 const PAST_DAYS = 49;
+/** Neighbours on the staff list share a subject, and should be there to cover for each other. */
+const STAFF_STRIDE = 13;
 const REASONS = ['Unwell', 'Training course', 'Year 8 trip', 'Family matter'];
 /** How many teachers are away on each past school day, in turn. */
 const AWAY_IN_TURN = [1, 0, 0, 2, 1, 0, 1, 0, 0, 0, 1, 1, 0];
@@ -76,7 +78,7 @@ export async function addDemoCover(
   let turn = 0;
   const nextDayOff = (date: string) =>
     dayOff(
-      others[turn++ % others.length],
+      others[(turn++ * STAFF_STRIDE) % others.length],
       date,
       REASONS[turn % REASONS.length],
     );

@@ -55,9 +55,9 @@ export default function CoverScreen() {
   const waiting =
     leave.data?.filter(({ status }) => status === 'requested') ?? [];
   const show = (next: Params) => setParams({ ...ONLY_THE_DATE, ...next });
-  const showDate = (next: string) =>
-    show({ date: next === today ? undefined : next });
-  const record = () => setParams({ action: 'record' });
+  const showDate = (next: string, teacherId?: string) =>
+    show({ date: next === today ? undefined : next, teacherId });
+  const record = () => setParams({ ...NO_FORM, action: 'record' });
 
   return (
     <Screen
@@ -93,7 +93,13 @@ export default function CoverScreen() {
           )}
           <DateRow date={date} today={today} onChange={showDate} />
           <Loaded query={day}>
-            {data => <DayView day={data} onRecord={record} />}
+            {data => (
+              <DayView
+                day={data}
+                firstTeacherId={params.teacherId ?? linked?.absentTeacherId}
+                onRecord={record}
+              />
+            )}
           </Loaded>
         </>
       )}

@@ -9,14 +9,11 @@ export const LinkedCard = (props: {
   children: ReactNode;
 }) => <Card style={props.isLinked && styles.linked}>{props.children}</Card>;
 
-/** Puts the row that a notification led to at the top. */
-export const linkedFirst = <Item extends { id: string }>(
+/** Puts the row that the user was led to at the top. */
+export const linkedFirst = <Item,>(
   items: Item[],
-  linkedId?: string,
-) => [
-  ...items.filter(({ id }) => id === linkedId),
-  ...items.filter(({ id }) => id !== linkedId),
-];
+  isLinked: (item: Item) => boolean,
+) => [...items.filter(isLinked), ...items.filter(item => !isLinked(item))];
 
 const styles = StyleSheet.create({
   linked: {

@@ -45,20 +45,22 @@ export default function MyLeaveScreen() {
                 <Button {...request} />
               </EmptyState>
             )}
-            {linkedFirst(schedule.leave, leaveId).map(leave => (
-              <LinkedCard key={leave.id} isLinked={leave.id === leaveId}>
-                <LeaveLine
-                  leave={leave}
-                  when={leaveText(leave)}
-                  badge={<LeaveBadge status={leave.status} />}
-                  action={
-                    teacherMayCancel(leave, today) && (
-                      <CancelLeave leave={leave} />
-                    )
-                  }
-                />
-              </LinkedCard>
-            ))}
+            {linkedFirst(schedule.leave, ({ id }) => id === leaveId).map(
+              leave => (
+                <LinkedCard key={leave.id} isLinked={leave.id === leaveId}>
+                  <LeaveLine
+                    leave={leave}
+                    when={leaveText(leave)}
+                    badge={<LeaveBadge status={leave.status} />}
+                    action={
+                      teacherMayCancel(leave, today) && (
+                        <CancelLeave leave={leave} />
+                      )
+                    }
+                  />
+                </LinkedCard>
+              ),
+            )}
             {action === 'request' && (
               <RequestLeaveSheet
                 schedule={schedule}

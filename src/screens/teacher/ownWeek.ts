@@ -60,6 +60,7 @@ export const firstDayToShow = ({ timetables }: Schedule, today: string) =>
 
 const shown = (lesson: LessonDetails, struck = false): WeekLesson => ({
   title: lesson.subjectName,
+  code: lesson.subjectCode,
   details: [lesson.className, lesson.roomName ?? undefined],
   colour: lesson.colour,
   struck,

@@ -6,15 +6,17 @@ import { Button } from '../../../components/Button';
 import { Tiles } from '../../../components/layout';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { KpiTile } from '../../../components/tiles';
+import { linkedFirst } from '../LinkedCard';
 import { AbsenceCard } from './AbsenceCard';
 import { SuggestSheet } from './SuggestSheet';
 
 interface Props {
   day: CoverDay;
+  firstTeacherId?: string;
   onRecord: () => void;
 }
 
-export function DayView({ day, onRecord }: Props) {
+export function DayView({ day, firstTeacherId, onRecord }: Props) {
   const { t } = useTranslation();
   const [lessonId, setLessonId] = useState<string>();
   const { date, today, closed, hasTimetable, absences } = day;
@@ -64,7 +66,10 @@ export function DayView({ day, onRecord }: Props) {
           />
         </EmptyState>
       )}
-      {absences.map(absence => (
+      {linkedFirst(
+        absences,
+        ({ teacherId }) => teacherId === firstTeacherId,
+      ).map(absence => (
         <AbsenceCard
           key={absence.teacherId}
           absence={absence}

@@ -17,7 +17,7 @@ interface Props {
   today: string;
   onClose: () => void;
   /** Is given the first date on which the leave can still need cover. */
-  onRecorded: (date: string) => void;
+  onRecorded: (date: string, teacherId: string) => void;
 }
 
 export function RecordLeaveSheet({
@@ -34,7 +34,10 @@ export function RecordLeaveSheet({
     const leave = await record.mutateAsync({ params: { schoolId }, body });
     toast(t('cover.leave.recorded', { name: leave.teacherName }));
     const dates = datesFromTo(leave.startDate, leave.endDate);
-    onRecorded(dates.find(isComingSchoolDay) ?? leave.startDate);
+    onRecorded(
+      dates.find(isComingSchoolDay) ?? leave.startDate,
+      leave.teacherId,
+    );
   });
   const timings = usePublishedTimings(
     plausibleDateSchema.catch(today).parse(form.values.startDate),

@@ -1,0 +1,62 @@
+import {
+  assignSubstitute,
+  getCoverDay,
+  suggestSubstitutes,
+} from '@chalkweek/contract/api/cover';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createMemoryApi } from '../../../dev/app/memoryApi';
+import { renderApp } from '../../test/renderApp';
+import { DUTY } from '../teacher/test/teacherApi';
+
+const { date, lessonId, lesson } = DUTY;
+
+async function openSuggestions(candidates) {
+  const api = createMemoryApi();
+  api.answer(getCoverDay, () => ({
+    date,
+    today: date,
+    closed: null,
+    hasTimetable: true,
+    absences: [
+      {
+        teacherId: 't2',
+        teacherName: 'Ben Larsen',
+        leave: [],
+        lessons: [{ lessonId, lesson, substitution: null, declinedBy: [] }],
+      },
+    ],
+  }));
+  api.answer(suggestSubstitutes, () => candidates);
+  await renderApp({ api, path: '/cover?date=nonsense' });
+  fireEvent.press(await screen.findByRole('button', { name: /^Suggest/ }));
+  return api;
+}
+
+test('the screen says so if nobody is free', async () => {
+  await openSuggestions([]);
+  expect(await screen.findByText('Nobody is free')).toBeOnTheScreen();
+});
+
+test('a suggestion says why, and a refused assignment gives the reason', async () => {
+  const api = await openSuggestions([
+    {
+      teacherId: 't3',
+      name: 'Chen Wei',
+      score: 75.2308,
+      teachesSubject: true,
+      periods: 18,
+      maxPeriodsPerWeek: 26,
+      coversThisWeek: 1,
+    },
+  ]);
+  api.refuse(assignSubstitute, 409, { reason: 'That teacher is not free.' });
+  fireEvent.press(
+    await screen.findByText(
+      'Teaches Art · 18 of 26 periods · 1 cover this week',
+    ),
+  );
+  expect(
+    await screen.findByText('That teacher is not free.'),
+  ).toBeOnTheScreen();
+  expect(await screen.findByText('75.2')).toBeOnTheScreen();
+});
