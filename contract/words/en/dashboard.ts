@@ -7,8 +7,8 @@ export const dashboard = {
     unknown: '–',
     noTimetable: 'None yet',
     timetable: 'Timetable',
-    draft: 'Timetable version {{number}}',
-    published: 'Timetable version {{number}}, from {{date}}',
+    version: 'Timetable, version {{number}}',
+    starts: 'Version {{number}} starts on {{date}}',
   },
 
   waiting: {

@@ -12,16 +12,19 @@ export const percentText = (value: number | null) =>
     ? t('dashboard.figures.unknown')
     : t('dashboard.figures.percent', { value });
 
-function timetableTile({ published, draft }: Overview) {
+function timetableTile({ published, draft, today }: Overview) {
   if (published) {
     const { number, startDate } = published;
     return {
       tone: 'success',
       value: t('versions.statuses.published'),
-      label: t('dashboard.figures.published', {
-        number,
-        date: formatDate(startDate),
-      }),
+      label:
+        startDate > today
+          ? t('dashboard.figures.starts', {
+              number,
+              date: formatDate(startDate),
+            })
+          : t('dashboard.figures.version', { number }),
     } as const;
   }
   return {
@@ -30,7 +33,7 @@ function timetableTile({ published, draft }: Overview) {
       draft ? 'versions.statuses.draft' : 'dashboard.figures.noTimetable',
     ),
     label: draft
-      ? t('dashboard.figures.draft', { number: draft.number })
+      ? t('dashboard.figures.version', { number: draft.number })
       : t('dashboard.figures.timetable'),
   } as const;
 }

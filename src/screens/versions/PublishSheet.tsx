@@ -75,10 +75,11 @@ export function PublishSheet({ version, onClose }: VersionSheetProps) {
   const { mutateAsync: publish, error } = usePublishVersion();
   const form = useApiForm(publicationSchema, {
     defaultValues: { startDate: today },
-    async onSubmit(body) {
+    async onSubmit({ note, startDate }) {
       const { number } = await publish({
         params: { versionId: version.id },
-        body,
+        // Today is left to the server, since the device's clock may be wrong.
+        body: { note, startDate: startDate === today ? undefined : startDate },
       });
       onClose();
       toast(t('versions.publish.done', { number }));

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { toastError } from '../../components/overlays/toast';
 import { useMembership } from '../../session/useSession';
 import { colours } from '../../theme/tokens';
-import { PrintSheet } from './PrintSheet';
+import { PrintForm } from './PrintForm';
 import { PublishSheet } from './PublishSheet';
 import type { VersionSheetProps } from './types';
 import { useVersionTasks } from './useVersionTasks';
@@ -50,6 +50,16 @@ export function VersionMenu(props: VersionSheetProps) {
     }
   }
 
+  if (chosen === 'print') {
+    return (
+      <Sheet
+        title={t('versions.print.title', { number: version.number })}
+        onClose={onClose}
+      >
+        <PrintForm {...props} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={t('versions.name', { number: version.number })}
@@ -76,7 +86,6 @@ export function VersionMenu(props: VersionSheetProps) {
       </Column>
       {/* Inside the menu, since iOS cannot open one sheet while another is closing. */}
       {chosen === 'republish' && <PublishSheet {...props} />}
-      {chosen === 'print' && <PrintSheet {...props} />}
     </Sheet>
   );
 }

@@ -36,15 +36,16 @@ function heightOfText(text: string | undefined, room: number) {
   return lines * METRICS.lineHeight;
 }
 
-const heightOfCell = ({ caption, lessons }: PageCell, room: number) =>
-  heightOfText(caption, room) +
-  sumBy(
-    lessons,
-    ({ subject, details }) =>
-      heightOfText(subject, room - METRICS.indent) +
-      heightOfText(details, room - METRICS.indent) +
-      METRICS.gap,
+function heightOfCell({ caption, lessons }: PageCell, room: number) {
+  const lines = lessons.flatMap(({ subject, details }) =>
+    lessons.length > 1 ? `${subject} ${details}` : [subject, details],
   );
+  return (
+    heightOfText(caption, room) +
+    sumBy(lines, line => heightOfText(line, room - METRICS.indent)) +
+    lessons.length * METRICS.gap
+  );
+}
 
 function heightOfRow({ period, cells }: PageRow, column: number) {
   const edges = 2 * METRICS.padding;

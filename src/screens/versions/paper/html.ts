@@ -27,6 +27,7 @@ td.activity .caption { font-style: italic }
 td.none { background: ${colours.border} }
 .caption, .times { color: ${colours.muted}; font-weight: normal }
 .lesson { margin: ${METRICS.gap / 2}em 0; padding-left: ${METRICS.indent - 0.25}em; border-left: 0.25em solid }
+.lesson:only-of-type b { display: block }
 .lesson + .lesson { margin-top: ${METRICS.gap}em }
 `;
 
@@ -35,7 +36,7 @@ const lessonHtml = ({
   details,
   colour = colours.outline,
 }: PageCell['lessons'][number]) =>
-  `<div class="lesson" style="border-color:${escape(colour)}"><b>${escape(subject)}</b><br>${escape(details)}</div>`;
+  `<p class="lesson" style="border-color:${escape(colour)}"><b>${escape(subject)}</b> ${escape(details)}</p>`;
 
 function cellHtml({ kind, caption, lessons }: PageCell) {
   const heading = caption

@@ -5,7 +5,6 @@ import { useVersion } from '../../api/versions';
 import { Button } from '../../components/Button';
 import { Segmented } from '../../components/choices';
 import { MultiPickerField } from '../../components/fields/PickerField';
-import { Sheet } from '../../components/overlays/Sheet';
 import { toastError } from '../../components/overlays/toast';
 import { Loaded } from '../../components/states/Loaded';
 import { htmlOf } from './paper/html';
@@ -82,16 +81,11 @@ function PrintChoices({
 }
 
 /** It stays open after printing: classes' weeks are often followed by teachers'. */
-export function PrintSheet({ version, week, onClose }: VersionSheetProps) {
-  const { t } = useTranslation();
-  return (
-    <Sheet
-      title={t('versions.print.title', { number: version.number })}
-      onClose={onClose}
-    >
-      <Loaded query={useVersion(version.id)}>
-        {whole => <PrintChoices version={whole} week={week} />}
-      </Loaded>
-    </Sheet>
-  );
-}
+export const PrintForm = ({
+  version,
+  week,
+}: Omit<VersionSheetProps, 'onClose'>) => (
+  <Loaded query={useVersion(version.id)}>
+    {whole => <PrintChoices version={whole} week={week} />}
+  </Loaded>
+);
