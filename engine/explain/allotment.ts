@@ -123,10 +123,12 @@ export class Allotment {
     return this.supply.places[time] > 0 && this.supply.dayRoom[dayOf(time)] > 0;
   }
 
-  private occupy(time: number) {
+  private occupy(time: number, lessons = 1) {
     const { places, vacant, dayRoom } = this.supply;
-    dayRoom[dayOf(time)]--;
-    if (--places[time] === 0) vacant[dayOf(time)] &= ~(1 << slotOf(time));
+    dayRoom[dayOf(time)] -= lessons;
+    places[time] -= lessons;
+    if (places[time] === 0) vacant[dayOf(time)] &= ~(1 << slotOf(time));
+    else vacant[dayOf(time)] |= 1 << slotOf(time);
   }
 
   private placeTaken(position: number) {
@@ -204,7 +206,6 @@ export class Allotment {
   }
 
   private shiftAlong(cameFrom: Map<number, number | undefined>, end: number) {
-    this.occupy(end - FIRST_SLOT);
     let node = end;
     for (
       let from = cameFrom.get(node);
@@ -215,6 +216,7 @@ export class Allotment {
       const unitDay = Math.max(node, from);
       if (isSlotNode(slot) && unitDay >= FIRST_UNIT) {
         this.held[unitDay - FIRST_UNIT] ^= 1 << slotOf(slot - FIRST_SLOT);
+        this.occupy(slot - FIRST_SLOT, slot === node ? 1 : -1);
       }
       node = from;
     }

@@ -23,7 +23,7 @@ export function shareOf(deadline: number, share: number) {
 /** Until when polish is worth the wait: a shorter proof, a second and third fix. */
 export const leisureUntil = (deadline: number) =>
   Math.min(
-    shareOf(deadline, 0.5),
+    deadline,
     Math.max(performance.now() + LEISURE_MS, shareOf(deadline, 0.01)),
   );
 

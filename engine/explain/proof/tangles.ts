@@ -80,7 +80,7 @@ function shrink(
   choicesUsed: number,
   effort: TangleEffort,
 ): Conflict {
-  const deadline = leisureUntil(effort.hardDeadline);
+  const deadline = leisureUntil(shareOf(effort.hardDeadline, 0.6));
   const isRefuted = (school: School, choices: number) =>
     refute(school, { deadline, choices }) === 'impossible';
   const stillImpossible = (school: School) =>
