@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { cp, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { build } from 'esbuild';
@@ -10,6 +11,11 @@ const migrations = join(dist, 'migrations');
 for (const folder of [outdir, migrations]) {
   await rm(folder, { recursive: true, force: true });
 }
+
+// The workspaces are TypeScript source, and dist/ cannot see a package that npm put under server/.
+const mustBundle = (name: string) =>
+  name.startsWith('@chalkweek/') ||
+  existsSync(join(import.meta.dirname, 'node_modules', name));
 
 await build({
   absWorkingDir: import.meta.dirname,
@@ -25,9 +31,11 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // The workspaces are TypeScript source, so they alone must be bundled.
+  banner: {
+    js: "const require = (await import('node:module')).createRequire(import.meta.url);",
+  },
   external: Object.keys(manifest.dependencies).filter(
-    name => !name.startsWith('@chalkweek/'),
+    name => !mustBundle(name),
   ),
 });
 await writeFile(join(outdir, 'package.json'), '{ "type": "module" }\n');
