@@ -7,6 +7,7 @@ import {
   requestPasswordReset,
   setPassword,
 } from '@chalkweek/contract/api/auth';
+import { listNotifications } from '@chalkweek/contract/api/notifications';
 import {
   changeRole,
   inviteMember,
@@ -16,6 +17,7 @@ import {
 } from '@chalkweek/contract/api/team';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { notify } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
 import {
   accountsSuite,
@@ -150,4 +152,23 @@ test("changing an invite's role replaces its link", async () => {
   });
   expect(await follow(setPassword, token)).toBe(410);
   expect(await rolesOf(await join(school.email))).toEqual(['t2']);
+});
+
+test("a teacher reads the admins' notices only once they have accepted that role", async () => {
+  const { admin, teacher, params, schoolId } = await make.school();
+  await admin.call(inviteMember, {
+    params,
+    body: { role: 'school_admin', email: teacher.email },
+  });
+  const notice = {
+    schoolId,
+    type: 'leave',
+    refId: '',
+    title: 'Ben asks for leave',
+    body: '',
+  };
+  await db.transaction(tx => notify(tx, { role: 'school_admin' }, notice));
+  expect(await teacher.call(listNotifications)).toEqual([]);
+  await follow(acceptInvite, await tokenSentTo(teacher.email));
+  expect(await teacher.call(listNotifications)).toMatchObject([notice]);
 });

@@ -13,13 +13,15 @@ import { notifications } from './tables';
 
 const SHOWN = 100;
 
-/** A school's news leaves a user's list when they leave the school. */
+/** News is in a user's list only while they hold the role that it was sent to. */
 const isInInboxOf = (userId: string | SQLWrapper) =>
   and(
     eq(notifications.userId, userId),
-    sql`${notifications.schoolId} in (
-      select held.school_id from ${memberships} held
-      where held.user_id = ${userId} and held.status <> 'removed')`,
+    sql`exists (
+      select from ${memberships} held
+      where held.user_id = ${userId} and held.status = 'active'
+        and held.school_id = ${notifications}.school_id
+        and held.role = coalesce(${notifications}.role, held.role))`,
   );
 
 export const loadInbox = (db: Queryable, userId: string) =>
