@@ -2,9 +2,12 @@ import { emailSchema } from '@chalkweek/contract/api/auth';
 import { displayNameSchema } from '@chalkweek/contract/api/me';
 import { installFieldErrors } from '@chalkweek/contract/fieldErrors';
 import { t } from '@chalkweek/contract/words';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import type * as z from 'zod';
-import { inviteOrganisationAdmin } from '../accounts/founding';
+import {
+  type AdminOrder,
+  changeOrganisationAdmins,
+} from '../accounts/organisationAdmins';
 import { migrateDatabase } from '../db/migrate';
 import { realServices, settingsOrExit } from '../entries/runProcess';
 import { Refusal } from '../http/refusal';
@@ -15,18 +18,13 @@ const parsedBy = (schema: z.ZodType<string>) => (text: string) => {
   return data;
 };
 
-async function run(name: string, email: string, flags: { existing?: boolean }) {
+async function run(name: string, email: string, flags: Partial<AdminOrder>) {
   const { db, log } = realServices(settingsOrExit(process.env));
   try {
     await migrateDatabase(db);
-    const invited = await db.transaction(tx =>
-      inviteOrganisationAdmin(tx, { name, email, ...flags }),
-    );
+    const order = { name, email, ...flags };
     console.log(
-      t(invited ? 'accounts.command.done' : 'accounts.command.isAdmin', {
-        name,
-        email,
-      }),
+      await db.transaction(tx => changeOrganisationAdmins(tx, order)),
     );
   } catch (err) {
     if (err instanceof Refusal) console.error(err.message);
@@ -43,5 +41,10 @@ await new Command('organisation')
   .argument('<name>', t('accounts.command.name'), parsedBy(displayNameSchema))
   .argument('<email>', t('accounts.command.email'), parsedBy(emailSchema))
   .option('--existing', t('accounts.command.existing'))
+  .addOption(
+    new Option('--remove', t('accounts.command.remove')).implies({
+      existing: true,
+    }),
+  )
   .action(run)
   .parseAsync();

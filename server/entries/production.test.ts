@@ -4,12 +4,13 @@ import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { validate } from '@chalkweek/engine/validate';
+import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../test/database';
 import { serverForSuite } from '../test/suite';
 
 const root = join(import.meta.dirname, '../..');
-const { env, make } = await serverForSuite();
+const { env, make, smtp } = await serverForSuite();
 
 // Inside the project, where the build can find its packages.
 await mkdir(join(root, 'dist'), { recursive: true });
@@ -24,10 +25,14 @@ await mkdir(join(dist, 'web/assets'), { recursive: true });
 await writeFile(join(dist, 'web/index.html'), '<title>Chalkweek</title>');
 await writeFile(join(dist, 'web/assets/app-1.js'), '');
 
-function launch(entry, settings) {
-  const child = spawn(process.execPath, [join(dist, `server/${entry}.js`)], {
-    env: { ...settings, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
-  });
+function launch(entry, settings, args = []) {
+  const child = spawn(
+    process.execPath,
+    [join(dist, `server/${entry}.js`), ...args],
+    {
+      env: { ...settings, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
+    },
+  );
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', text => (output += text));
@@ -57,7 +62,7 @@ test.each(['api', 'worker'])(
   },
 );
 
-test.each(['api', 'worker', 'thread'])(
+test.each(['api', 'worker', 'thread', 'organisation'])(
   'the built %s holds no dev or test code',
   async entry => {
     const { sources } = JSON.parse(
@@ -123,4 +128,47 @@ test('the built API and worker turn a set-up into a valid draft', async () => {
   expect(status).toBe('succeeded');
   const { lessons } = await call(`/versions/${versionId}`);
   expect(validate(setup, lessons)).toEqual({ violations: [], score });
+});
+
+test("a new database has no account until the operator's command invites one", async () => {
+  const database = await createTestDatabase({ migrated: false });
+  onTestFinished(database.drop);
+  const settings = { ...env, DATABASE_URL: database.url };
+  await Promise.all(
+    ['api', 'worker'].map(entry => launch(entry, settings).ready()),
+  );
+  const client = new pg.Client(database.url);
+  await client.connect();
+  const { rows } = await client.query('select * from users');
+  await client.end();
+  expect(rows).toEqual([]);
+
+  const run = (...args) => launch('organisation', settings, args).exited;
+  const refusal = pattern => ({
+    code: 1,
+    output: expect.stringMatching(pattern),
+  });
+  expect(await run('Valley Trust', 'omar')).toEqual(
+    refusal(/Enter an e-mail address/),
+  );
+  expect(await run('Valley Trust', 'Omar@example.org')).toMatchObject({
+    code: 0,
+  });
+  expect((await smtp.next('omar@example.org')).subject).toBe(
+    'Join Valley Trust on Chalkweek',
+  );
+
+  expect(await run('Valley Trust', 'kim@example.org')).toEqual(
+    refusal(/add --existing/),
+  );
+  expect(await run('Vale Trust', 'kim@example.org', '--existing')).toEqual(
+    refusal(/no organisation/),
+  );
+  await run('Valley Trust', 'kim@example.org', '--existing');
+  expect((await smtp.next('kim@example.org')).text).toContain(
+    'as an organisation admin',
+  );
+  expect(
+    (await run('Valley Trust', 'kim@example.org', '--remove')).output,
+  ).toContain('no longer an admin');
 });

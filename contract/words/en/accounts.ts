@@ -105,6 +105,11 @@ export const accounts = {
     existing: 'invite an admin to the organisation that already has this name',
     taken:
       'There is already an organisation called {{name}}. To invite an admin to it, add --existing.',
+    remove: 'take this admin’s role, or their invite, away',
+    removed: '{{email}} is no longer an admin of {{name}}.',
+    notAdmin: '{{email}} is not an admin of {{name}}.',
+    lastAdmin:
+      '{{email}} is the last admin of {{name}}. Another must accept an invite first.',
     unknown: 'There is no organisation called {{name}}.',
     done: '{{email}} is invited to run {{name}}. The worker sends the e-mail.',
     isAdmin: '{{email}} is already an admin of {{name}}.',
