@@ -11,6 +11,8 @@ import { confirm } from '../../components/overlays/confirm';
 import { FormSheet } from '../../components/overlays/FormSheet';
 import { toast } from '../../components/overlays/toast';
 import { useApiForm } from '../../hooks/useApiForm';
+import { goHome } from '../../navigation/navigationRef';
+import { useMembership } from '../../session/useSession';
 import { nameOf } from './MemberRow';
 import { RoleField } from './RoleField';
 import { TeacherField } from './TeacherField';
@@ -18,6 +20,12 @@ import { TeacherField } from './TeacherField';
 interface Props {
   member: Member;
   onClose: () => void;
+}
+
+/** Closes the sheet. An admin who has given up the role in use leaves Team too. */
+function useFinish({ member, onClose }: Props) {
+  const { id } = useMembership();
+  return member.id === id ? goHome : onClose;
 }
 
 function Resend({ member: { id, email }, onClose }: Props) {
@@ -43,6 +51,7 @@ function Resend({ member: { id, email }, onClose }: Props) {
 }
 
 function Remove({ member, onClose }: Props) {
+  const finish = useFinish({ member, onClose });
   const { t } = useTranslation();
   const remove = useRemoveMember();
   const verb = member.status === 'invited' ? 'withdraw' : 'remove';
@@ -61,7 +70,7 @@ function Remove({ member, onClose }: Props) {
     if (agreed) {
       remove.run(
         { params: { membershipId: member.id } },
-        { toast: t(`accounts.team.${verb}.done`, about), onSuccess: onClose },
+        { toast: t(`accounts.team.${verb}.done`, about), onSuccess: finish },
       );
     }
   }
@@ -81,15 +90,17 @@ function Remove({ member, onClose }: Props) {
 export function MemberSheet(props: Props) {
   const { member, onClose } = props;
   const { t } = useTranslation();
+  const finish = useFinish(props);
   const change = useChangeRole();
   const form = useApiForm(roleChoiceSchema, {
     defaultValues: { role: member.role },
     async onSubmit(body) {
-      if (body.role !== member.role) {
-        await change.mutateAsync({ params: { membershipId: member.id }, body });
-        toast(t('accounts.team.roleChanged'));
+      if (body.role === member.role) {
+        return onClose();
       }
-      onClose();
+      await change.mutateAsync({ params: { membershipId: member.id }, body });
+      toast(t('accounts.team.roleChanged'));
+      finish();
     },
   });
   const teacherId = form.field('teacherId');

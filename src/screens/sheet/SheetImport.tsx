@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/layout';
 import { Sheet } from '../../components/overlays/Sheet';
+import { InviteAll } from '../accounts/InviteAll';
 import { ColumnGuide } from './ColumnGuide';
 import { Imported } from './Imported';
 import { Preview } from './Preview';
@@ -22,7 +23,12 @@ export function SheetImport({ onClose }: { onClose: () => void }) {
 
   function renderBody() {
     if (saved) {
-      return <Imported saved={saved} onClose={onClose} />;
+      return (
+        <>
+          <Imported saved={saved} onClose={onClose} />
+          <InviteAll />
+        </>
+      );
     }
     if (chosen) {
       const Body = chosen.preview.problemCount > 0 ? Problems : Preview;
