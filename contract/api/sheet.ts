@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
+import { requirementSchema } from '../school';
 import { SCHOOL_EDITORS, schoolParams } from './common';
 
 export const SHEET_LIMITS = {
@@ -40,6 +41,22 @@ const sheetEntrySchema = z.object({
   details: z.array(z.string()),
 });
 
+/** With names in place of ids, since what they name may not exist yet. */
+const newRequirementSchema = requirementSchema
+  .pick({
+    periodsPerWeek: true,
+    maxPerDay: true,
+    allowDouble: true,
+    doublesPerWeek: true,
+  })
+  .extend({
+    row: z.int(),
+    class: z.string(),
+    subject: z.string(),
+    teacher: z.string().optional(),
+    rooms: z.array(z.string()),
+  });
+
 const sheetPreviewSchema = z.object({
   /** The revision of the set-up that the sheet was compared with. */
   setupRevision: z.int(),
@@ -53,7 +70,7 @@ const sheetPreviewSchema = z.object({
     teachers: z.array(z.string()),
     rooms: z.array(z.string()),
   }),
-  added: z.array(sheetEntrySchema),
+  added: z.array(newRequirementSchema),
   changed: z.array(sheetEntrySchema),
   unchangedCount: z.int(),
   /** Rows that add a requirement just like an earlier row's. */
@@ -88,4 +105,5 @@ export const importSheet = endpoint({
 export type SheetColumn = (typeof SHEET_COLUMNS)[number];
 export type SheetProblem = z.infer<typeof sheetProblemSchema>;
 export type SheetEntry = z.infer<typeof sheetEntrySchema>;
+export type NewRequirement = z.infer<typeof newRequirementSchema>;
 export type SheetPreview = z.infer<typeof sheetPreviewSchema>;

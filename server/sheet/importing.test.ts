@@ -46,10 +46,10 @@ test('a sheet fills an empty school, and a second time changes nothing', async (
     added: [
       {
         row: 2,
-        name: '9A Science',
-        details: [
-          '4 periods a week · at most 2 a day · 1 double · Chen Wei · Lab 1 or Lab 2',
-        ],
+        class: '9A',
+        teacher: 'Chen Wei',
+        maxPerDay: 2,
+        rooms: ['Lab 1', 'Lab 2'],
       },
       { row: 3 },
       { row: 4 },

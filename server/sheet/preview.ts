@@ -1,6 +1,9 @@
-import type { SheetEntry, SheetPreview } from '@chalkweek/contract/api/sheet';
+import type {
+  NewRequirement,
+  SheetEntry,
+  SheetPreview,
+} from '@chalkweek/contract/api/sheet';
 import { groupBy } from '@chalkweek/contract/collections';
-import { listOf } from '@chalkweek/contract/phrases';
 import type { Requirement } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { describeChange } from '@chalkweek/engine/describeChange';
@@ -9,25 +12,21 @@ import type { Plan } from './plan/planImport';
 import { firstProblems } from './problems';
 import { shortened } from './read/table';
 
-function describeNew(names: Names, requirement: Requirement) {
-  const {
-    periodsPerWeek,
-    teacherId,
-    maxPerDay,
-    allowDouble,
-    doublesPerWeek,
-    roomIds = [],
-  } = requirement;
-  return [
-    t('generate.counts.periods', { count: periodsPerWeek }),
-    t('sheet.preview.perDay', { limit: maxPerDay }),
-    allowDouble && t('sheet.preview.doubles', { count: doublesPerWeek ?? 0 }),
-    teacherId ? names.teacher(teacherId) : t('sheet.preview.anyTeacher'),
-    listOf(roomIds.map(names.room), 'or'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
+const withNames = (
+  names: Names,
+  row: number,
+  added: Requirement,
+): NewRequirement => ({
+  row,
+  class: names.class(added.classId),
+  subject: names.subject(added.subjectId),
+  teacher: added.teacherId && names.teacher(added.teacherId),
+  rooms: added.roomIds?.map(names.room) ?? [],
+  periodsPerWeek: added.periodsPerWeek,
+  maxPerDay: added.maxPerDay,
+  allowDouble: added.allowDouble,
+  doublesPerWeek: added.doublesPerWeek,
+});
 
 function newAddresses({ addressed, registers }: Plan): SheetEntry[] {
   const newTeachers = new Set(registers.teachers.added);
@@ -40,8 +39,8 @@ function newAddresses({ addressed, registers }: Plan): SheetEntry[] {
     }));
 }
 
-const repeatedRows = (added: SheetEntry[]) =>
-  [...groupBy(added, ({ name, details }) => `${name}\0${details}`).values()]
+const repeatedRows = (added: NewRequirement[]) =>
+  [...groupBy(added, own => JSON.stringify({ ...own, row: 0 })).values()]
     .flatMap(alike => alike.slice(1).map(({ row }) => row))
     .sort((a, b) => a - b);
 
@@ -50,13 +49,19 @@ export function previewOf(plan: Plan, setupRevision: number): SheetPreview {
   const { sheet, index, problems, edits, registers } = plan;
   const { headings, meanings } = sheet.header;
   const names = namesOf(index);
-  const added: SheetEntry[] = [];
+  const added: NewRequirement[] = [];
   const changed = newAddresses(plan);
   for (const { wish, before, after } of edits) {
-    const entry = { row: wish.row, name: names.requirement(after.id) };
-    if (before)
-      changed.push({ ...entry, details: describeChange(names, before, after) });
-    else added.push({ ...entry, details: [describeNew(names, after)] });
+    if (before) {
+      const details = describeChange(names, before, after);
+      changed.push({
+        row: wish.row,
+        name: names.requirement(after.id),
+        details,
+      });
+    } else {
+      added.push(withNames(names, wish.row, after));
+    }
   }
   const newIn = (list: keyof typeof registers) =>
     registers[list].added.map(({ name }) => name);

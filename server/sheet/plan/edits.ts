@@ -53,7 +53,9 @@ export function contradictions(
 ): Problem[] {
   const odd = index
     .blockOf(after)
-    .find(other => blockProblems(after, other, '').length > 0);
+    .find(
+      other => other !== after && blockProblems(after, other, '').length > 0,
+    );
   return [
     ...doublesProblems(after),
     ...(odd

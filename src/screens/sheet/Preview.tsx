@@ -10,23 +10,18 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/Text';
 import { KpiTile } from '../../components/tiles';
 import { sortNaturally } from '../../utils/names';
+import { entryFor } from './entries';
 
 const LISTS = ['classes', 'subjects', 'teachers', 'rooms'] as const;
 
-function Entries({ title, entries }: { title: string; entries: SheetEntry[] }) {
+function Entry({ row, name, details }: SheetEntry) {
   const { t } = useTranslation();
-  return entries.length === 0 ? null : (
-    <Section title={title}>
-      <FirstFew items={entries} few={10}>
-        {({ row, name, details }) => (
-          <ListRow
-            title={name}
-            subtitle={details.join('\n')}
-            trailing={<Badge label={t('sheet.preview.row', { row })} />}
-          />
-        )}
-      </FirstFew>
-    </Section>
+  return (
+    <ListRow
+      title={name}
+      subtitle={details.join('\n')}
+      trailing={<Badge label={t('sheet.preview.row', { row })} />}
+    />
   );
 }
 
@@ -91,7 +86,13 @@ export function Preview({
           })}
         />
       )}
-      <Entries title={t('sheet.preview.changedTitle')} entries={changed} />
+      {changed.length > 0 && (
+        <Section title={t('sheet.preview.changedTitle')}>
+          <FirstFew items={changed} few={10}>
+            {entry => <Entry {...entry} />}
+          </FirstFew>
+        </Section>
+      )}
       {LISTS.map(list => (
         <NewNames
           key={list}
@@ -101,7 +102,13 @@ export function Preview({
           names={newNames[list]}
         />
       ))}
-      <Entries title={t('sheet.preview.addedTitle')} entries={added} />
+      {added.length > 0 && (
+        <Section title={t('sheet.preview.addedTitle')}>
+          <FirstFew items={added} few={10}>
+            {own => <Entry {...entryFor(own)} />}
+          </FirstFew>
+        </Section>
+      )}
     </>
   );
 }

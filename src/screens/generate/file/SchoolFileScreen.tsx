@@ -1,10 +1,11 @@
 import { isEmptySetup } from '@chalkweek/contract/api/schoolFile';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrecheck } from '../../../api/generation';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/screen/Screen';
 import { Loaded } from '../../../components/states/Loaded';
-import { linkTo } from '../../../navigation/linkTo';
+import { SheetImport } from '../../sheet/SheetImport';
 import { InviteAll } from '../../accounts/InviteAll';
 import { StatusCard } from '../StatusCard';
 import { ExportCard } from './ExportCard';
@@ -13,6 +14,7 @@ import { ImportCard } from './ImportCard';
 export default function SchoolFileScreen() {
   const { t } = useTranslation();
   const check = usePrecheck();
+  const [isImportingSheet, setImportingSheet] = useState(false);
   return (
     <Screen>
       <Loaded query={check}>
@@ -29,7 +31,7 @@ export default function SchoolFileScreen() {
                 <Button
                   variant="secondary"
                   label={t('generate.precheck.importSheet')}
-                  {...linkTo('Constraints', { action: 'import' })}
+                  onPress={() => setImportingSheet(true)}
                 />
               }
             />
@@ -37,6 +39,9 @@ export default function SchoolFileScreen() {
           </>
         )}
       </Loaded>
+      {isImportingSheet && (
+        <SheetImport onClose={() => setImportingSheet(false)} />
+      )}
     </Screen>
   );
 }
