@@ -11,7 +11,7 @@ import { pressuresOf, sizesOf } from './pressure';
 const FADE_STEPS_PER_MEETING = 6;
 const LEAST_FADE_STEPS = 1000;
 const KEPT_BY_FADING = 0.6;
-const HOME_GAIN = 1;
+const HOME_GAIN = 2;
 
 /** Puts a meeting where the least is in its way, and learns from what it had to eject. */
 export class Ejector {

@@ -6,7 +6,7 @@ import type { Homes } from './homes';
 import { Homing } from './homing';
 import { seatAtHome } from './seat';
 
-const TRIES_IN_VAIN = 8;
+const TRIES_IN_VAIN = 5;
 const STEPS_PER_TRY = 20000;
 
 /**
