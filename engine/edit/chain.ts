@@ -47,7 +47,10 @@ function longerChains(
       involved: [...known, ...fresh],
     });
   }
-  return chains;
+  // The last is tried first, and filling a period that was left makes no new gap.
+  const fillsGap = ({ moves: all }: Chain) =>
+    Number(known.some(({ start }) => sameTime(start, all[moves.length].to)));
+  return chains.sort((a, b) => fillsGap(a) - fillsGap(b));
 }
 
 /** Of the violation that leaves the least choice, the pieces that could give way. */

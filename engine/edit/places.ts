@@ -53,10 +53,22 @@ function findProspects(timetable: Timetable, piece: Piece): Prospects {
     ]),
     timeKey,
   );
+  const [{ requirementId }] = piece.lessons;
+  const mostPerDay =
+    index.requirements.get(requirementId)?.maxPerDay ?? Infinity;
+  const siblings = groupBy(
+    of('requirements', requirementId).filter(
+      lesson => !piece.lessons.includes(lesson),
+    ),
+    lesson => lesson.weekday,
+  );
+  const oneTooManyOn = (weekday: number) =>
+    siblings.get(weekday)?.slice(mostPerDay - piece.length) ?? [];
   const displacedAt = (to: Time) =>
     unique(
       timesOf(piece, to)
         .flatMap(time => busy.get(timeKey(time)) ?? [])
+        .concat(oneTooManyOn(to.weekday))
         .map(lesson => pieceOf(timetable, lesson)),
     );
 
