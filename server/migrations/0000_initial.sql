@@ -155,6 +155,7 @@ CREATE TABLE "schools" (
 	"timezone" text NOT NULL,
 	"week_days" integer[] DEFAULT '{1,2,3,4,5}' NOT NULL,
 	"setup_revision" integer DEFAULT 0 NOT NULL,
+	"closed_dates_revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "schools_in_organisation" UNIQUE("id","org_id")
