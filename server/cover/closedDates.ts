@@ -2,23 +2,18 @@ import type { Closure } from '@chalkweek/contract/api/cover';
 import type { DateRange } from '@chalkweek/contract/api/leave';
 import { datesFromTo } from '@chalkweek/contract/calendar';
 import { t } from '@chalkweek/contract/words';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { insertMany } from '../db/insertMany';
-import { teachers } from '../setup/tables';
+import { schools } from '../organisations/tables';
 import { cancelCovers, loadLiveCovers } from './cancelCovers';
-import { type CoverChange, markSchedulesChanged } from './context';
+import type { CoverChange } from './context';
 import { closedDates } from './tables';
 
-async function markEverySchedule(change: CoverChange) {
-  const staff = await change.tx
-    .select({ id: teachers.id })
-    .from(teachers)
-    .where(eq(teachers.schoolId, change.school.id));
-  await markSchedulesChanged(
-    change,
-    staff.map(({ id }) => id),
-  );
-}
+const markEverySchedule = ({ tx, school }: CoverChange) =>
+  tx
+    .update(schools)
+    .set({ closedDatesRevision: sql`${schools.closedDatesRevision} + 1` })
+    .where(eq(schools.id, school.id));
 
 export async function closeSchool(
   change: CoverChange,

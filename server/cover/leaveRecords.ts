@@ -1,5 +1,5 @@
 import type { Leave } from '@chalkweek/contract/api/leave';
-import { and, desc, eq, gte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, or, type Placeholder, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { found } from '../http/refusal';
 import { type LeaveRow, leaves } from './tables';
@@ -18,8 +18,8 @@ export async function loadLeave(db: Queryable, leaveId: string) {
 
 export const loadLeaveOf = (
   db: Queryable,
-  schoolId: string,
-  teacherId: string,
+  schoolId: string | Placeholder,
+  teacherId: string | Placeholder,
 ) =>
   db
     .select()

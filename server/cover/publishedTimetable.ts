@@ -10,7 +10,7 @@ import type { Queryable } from '../db/database';
 import { found } from '../http/refusal';
 import { lessons, versions } from '../versions/tables';
 
-const LESSONS_KEPT = 150_000;
+export const LESSONS_KEPT = 150_000;
 
 export interface PublishedLesson {
   id: string;

@@ -83,13 +83,13 @@ export function coverRoutes(app: FastifyInstance) {
 
   route(app, getSchedule, async call => {
     const { caller, params, request, reply } = call;
-    const { etag, timezone, unread } = await readScheduleStamp(call, {
+    const stamp = await readScheduleStamp(call, {
       ...params,
       userId: caller.userId,
     });
-    reply.header('etag', etag);
-    if (request.headers['if-none-match'] === etag)
+    reply.header('etag', stamp.etag);
+    if (request.headers['if-none-match'] === stamp.etag)
       return reply.code(304).send();
-    return { ...(await loadSchedule(call, params, timezone)), unread };
+    return loadSchedule(call, stamp);
   });
 }

@@ -1,49 +1,77 @@
 import type { Schedule } from '@chalkweek/contract/api/schedule';
 import { addDays } from '@chalkweek/contract/calendar';
-import { and, eq, gte, type SQL } from 'drizzle-orm';
-import { schoolToday } from '../clock';
+import { sumBy } from '@chalkweek/contract/collections';
+import { and, eq, gte, or, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { preparedOnce } from '../db/database';
 import type { Services } from '../services';
 import { asLeave, loadLeaveOf } from './leaveRecords';
-import { lessonsOf } from './publishedTimetable';
-import { loadCalendar } from './schoolCalendar';
+import { LESSONS_KEPT, lessonsOf } from './publishedTimetable';
+import type { ScheduleStamp } from './scheduleStamp';
+import { loadCalendar, type SchoolCalendar } from './schoolCalendar';
 import { substitutionReader } from './substitutionState';
 import { substitutions } from './tables';
 
-const PAST_DUTY_DAYS = 14;
+const PAST_DAYS = 14;
 /** Keeps a schedule within what a device stores for reading offline. */
-const MOST_SUBSTITUTIONS = 250;
+const MOST_SUBSTITUTIONS = 300;
 
-export async function loadSchedule(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
-  { schoolId, teacherId }: { schoolId: string; teacherId: string },
-  timezone: string,
-): Promise<Omit<Schedule, 'unread'>> {
-  const today = schoolToday(clock, { timezone });
-  const earliestWeekStart = addDays(today, -6);
-  const calendar = await loadCalendar(db, schoolId, {
-    from: earliestWeekStart,
-  });
-  const leave = await loadLeaveOf(db, schoolId, teacherId);
-  const substitutionsFrom = (from: string, ...matching: SQL[]) =>
-    db
+const queries = preparedOnce(db => {
+  const schoolId = sql.placeholder('schoolId');
+  const teacherId = sql.placeholder('teacherId');
+  return {
+    leave: loadLeaveOf(db, schoolId, teacherId).prepare('schedule_leave'),
+    covers: db
       .select()
       .from(substitutions)
       .where(
         and(
           eq(substitutions.schoolId, schoolId),
-          gte(substitutions.date, from),
-          ...matching,
+          gte(substitutions.date, sql.placeholder('from')),
+          or(
+            eq(substitutions.substituteTeacherId, teacherId),
+            and(
+              eq(substitutions.absentTeacherId, teacherId),
+              eq(substitutions.status, 'accepted'),
+            ),
+          ),
         ),
       )
       .orderBy(substitutions.endsAt, substitutions.createdAt)
-      .limit(MOST_SUBSTITUTIONS);
-  const duties = await substitutionsFrom(
-    addDays(today, -PAST_DUTY_DAYS),
-    eq(substitutions.substituteTeacherId, teacherId),
-  );
+      .limit(MOST_SUBSTITUTIONS)
+      .prepare('schedule_covers'),
+  };
+});
+
+// A school's teachers all ask at once, as after publishing, and share one read.
+// The key holds all that a calendar depends on, so no copy can go stale.
+const calendars = new LRUCache<
+  string,
+  SchoolCalendar,
+  () => Promise<SchoolCalendar>
+>({
+  maxSize: LESSONS_KEPT,
+  sizeCalculation: ({ timetables, closed }) =>
+    sumBy(timetables, ({ lessons }) => lessons.size) + closed.size + 1,
+  fetchMethod: (_key, _stale, { context: load }) => load(),
+  ignoreFetchAbort: true,
+});
+
+export async function loadSchedule(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  stamp: ScheduleStamp,
+): Promise<Schedule> {
+  const { schoolId, teacherId, today, unread, schoolTag } = stamp;
+  const calendar = await calendars.forceFetch(schoolId + schoolTag, {
+    context: () => loadCalendar(db, schoolId, { from: addDays(today, -6) }),
+  });
+  const asked = { schoolId, teacherId, from: addDays(today, -PAST_DAYS) };
+  const leave = await queries(db).leave.execute(asked);
+  const covers = await queries(db).covers.execute(asked);
 
   return {
     today,
+    unread,
     timetables: calendar.timetables.map(timetable => ({
       startDate: timetable.startDate,
       days: timetable.days,
@@ -51,11 +79,9 @@ export async function loadSchedule(
     })),
     closedDates: [...calendar.closed.values()],
     leave: leave.map(asLeave),
-    duties: duties.map(substitutionReader(clock, { timezone })),
-    standIns: await substitutionsFrom(
-      earliestWeekStart,
-      eq(substitutions.absentTeacherId, teacherId),
-      eq(substitutions.status, 'accepted'),
-    ),
+    duties: covers
+      .filter(row => row.substituteTeacherId === teacherId)
+      .map(substitutionReader(clock, stamp)),
+    standIns: covers.filter(row => row.absentTeacherId === teacherId),
   };
 }

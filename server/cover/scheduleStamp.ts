@@ -28,6 +28,7 @@ const stampQuery = preparedOnce(db =>
   db
     .select({
       timezone: schools.timezone,
+      closedDatesRevision: schools.closedDatesRevision,
       versionId: versions.id,
       revision: scheduleRevisions.revision,
       unread: unreadCountOf(userId),
@@ -67,8 +68,11 @@ export async function readScheduleStamp(
 ) {
   const [row] = await stampQuery(db).execute({ ...asked, now: clock.now() });
   if (!row) throw accessDenied();
-  const { timezone, versionId, revision, unread } = row;
+  const { timezone, versionId, closedDatesRevision, revision, unread } = row;
   const today = schoolToday(clock, row);
-  const parts = [FORMAT, today, versionId, revision, unread, row.nextDutyEnd];
-  return { timezone, unread, etag: `W/"${parts.join('_')}"` };
+  const schoolTag = [today, versionId, closedDatesRevision].join('_');
+  const tag = [FORMAT, schoolTag, revision, unread, row.nextDutyEnd].join('_');
+  return { ...asked, timezone, today, unread, schoolTag, etag: `W/"${tag}"` };
 }
+
+export type ScheduleStamp = Awaited<ReturnType<typeof readScheduleStamp>>;

@@ -132,7 +132,7 @@ export const closedDates = pgTable(
   table => [primaryKey({ columns: [table.schoolId, table.date] })],
 );
 
-/** Counts the changes to a teacher's leave, cover and closed dates, so that a poll need read none of them. */
+/** Counts the changes to a teacher's leave and cover, so that a poll need read neither. */
 export const scheduleRevisions = pgTable(
   'schedule_revisions',
   {

@@ -26,6 +26,7 @@ export const schools = pgTable(
     weekDays: integer().array().notNull().default([1, 2, 3, 4, 5]),
     /** Counts the changes to the set-up. */
     setupRevision: integer().notNull().default(0),
+    closedDatesRevision: integer().notNull().default(0),
     createdAt: createdAt(),
     updatedAt: updatedAt('schools'),
   },
