@@ -331,6 +331,7 @@ ALTER TABLE "lessons" ADD CONSTRAINT "lessons_version" FOREIGN KEY ("school_id",
 ALTER TABLE "versions" ADD CONSTRAINT "versions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "links_user_id_index" ON "links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "links_membership_id_index" ON "links" USING btree ("membership_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_school_role_once" ON "memberships" USING btree ("school_id","user_id","role") WHERE status <> 'removed';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_org_role_once" ON "memberships" USING btree ("org_id","user_id") WHERE status <> 'removed' and school_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_user_a_teacher" ON "memberships" USING btree ("school_id","teacher_id") WHERE status <> 'removed';--> statement-breakpoint
