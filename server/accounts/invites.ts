@@ -6,7 +6,7 @@ import { invalid } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
 import { enqueue } from '../queue/queues';
 import { teachers } from '../setup/tables';
-import { addressOf, type InSchool, isLive } from './members';
+import { addressOf, type InSchool } from './members';
 import { memberships, users } from './tables';
 
 export interface Invitee {

@@ -1,9 +1,10 @@
 import { t } from '@chalkweek/contract/words';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import type { Transaction } from '../db/database';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
-import { INVITE_DAYS, issueLink, LINK_MINUTES, type NewLink } from './links';
-import { findOpenInvite } from './members';
+import { INVITE_DAYS, issueLink, LINK_MINUTES } from './links';
+import { findOpenInvite, lockUsers, ownersOf } from './members';
 import { users } from './tables';
 
 type InviteOrder = { purpose: 'invite'; membershipId: string };
@@ -15,19 +16,21 @@ type RequestedLinkOrder = { purpose: 'sign-in' | 'reset'; to: string };
  */
 export type LinkOrder = InviteOrder | RequestedLinkOrder;
 
+type NewUrl = (userId: string) => Promise<string>;
+
 const PAGES = {
   'sign-in': 'magic-link',
   reset: 'set-password',
   invite: 'set-password',
 };
 
-async function newUrl({ db, clock, settings }: Services, link: NewLink) {
-  const token = await issueLink(db, clock, link);
-  return `${settings.publicUrl}/${PAGES[link.purpose]}?token=${token}`;
-}
-
-async function inviteMail(services: Services, order: InviteOrder) {
-  const invite = await findOpenInvite(services.db, order.membershipId);
+async function inviteMail(
+  tx: Transaction,
+  { membershipId }: InviteOrder,
+  newUrl: NewUrl,
+) {
+  await lockUsers(tx, inArray(users.id, ownersOf(tx, [membershipId])));
+  const invite = await findOpenInvite(tx, membershipId);
   if (!invite) return null;
   const { place } = invite;
   return {
@@ -36,26 +39,24 @@ async function inviteMail(services: Services, order: InviteOrder) {
     text: t('mail.invite.text', {
       place,
       role: t(`accounts.aRole.${invite.role}`),
-      url: await newUrl(services, { ...order, userId: invite.userId }),
+      url: await newUrl(invite.userId),
       days: INVITE_DAYS,
     }),
   };
 }
 
 async function requestedMail(
-  services: Services,
+  tx: Transaction,
   { purpose, to }: RequestedLinkOrder,
+  newUrl: NewUrl,
 ) {
-  const [user] = await services.db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.email, to));
-  if (!user) return null;
+  const [userId] = await lockUsers(tx, eq(users.email, to));
+  if (!userId) return null;
   return {
     to,
     subject: t(`mail.${purpose}.subject`),
     text: t(`mail.${purpose}.text`, {
-      url: await newUrl(services, { purpose, userId: user.id }),
+      url: await newUrl(userId),
       minutes: LINK_MINUTES[purpose],
     }),
   };
@@ -63,9 +64,15 @@ async function requestedMail(
 
 /** Null if the address has no account, or the invite is no longer open. */
 export const writeLinkMail = (
-  services: Services,
+  { db, clock, settings }: Services,
   order: LinkOrder,
 ): Promise<Mail | null> =>
-  order.purpose === 'invite'
-    ? inviteMail(services, order)
-    : requestedMail(services, order);
+  db.transaction(tx => {
+    async function newUrl(userId: string) {
+      const token = await issueLink(tx, clock, { ...order, userId });
+      return `${settings.publicUrl}/${PAGES[order.purpose]}?token=${token}`;
+    }
+    return order.purpose === 'invite'
+      ? inviteMail(tx, order, newUrl)
+      : requestedMail(tx, order, newUrl);
+  });

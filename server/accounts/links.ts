@@ -5,14 +5,11 @@ import { type Clock, minutesFromNow } from '../clock';
 import type { Queryable, Transaction } from '../db/database';
 import { conflict, Refusal } from '../http/refusal';
 import { hashToken, randomToken } from '../sessions/secrets';
-import { findOpenInvite } from './members';
+import { findOpenInvite, lockUsers } from './members';
 import { loadMemberships } from './profile';
 import { links, users } from './tables';
 
-export type NewLink = Omit<
-  typeof links.$inferInsert,
-  'tokenHash' | 'expiresAt'
->;
+type NewLink = Omit<typeof links.$inferInsert, 'tokenHash' | 'expiresAt'>;
 
 export const INVITE_DAYS = 7;
 export const LINK_MINUTES = {
@@ -27,7 +24,8 @@ const hasToken = (token: string) => eq(links.tokenHash, hashToken(token));
 
 /** Stores the link's hash, and gives its token. */
 export async function issueLink(db: Queryable, clock: Clock, link: NewLink) {
-  await db.delete(links).where(lte(links.expiresAt, clock.now().toISOString()));
+  const isExpired = lte(links.expiresAt, clock.now().toISOString());
+  await db.delete(links).where(and(eq(links.userId, link.userId), isExpired));
   const token = randomToken();
   await db.insert(links).values({
     ...link,
@@ -76,11 +74,7 @@ export async function spendLink(
     .select({ id: links.userId })
     .from(links)
     .where(hasToken(token));
-  await tx
-    .select()
-    .from(users)
-    .where(inArray(users.id, owner))
-    .for('no key update');
+  await lockUsers(tx, inArray(users.id, owner));
   const link = await findLink(tx, clock, token);
   if (!uses.includes(link.use)) throw conflict(t('accounts.refused.wrongLink'));
   await tx.delete(links).where(hasToken(token));

@@ -3,24 +3,13 @@ import { and, eq, inArray, not, notExists, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { notifications } from '../notifications/tables';
 import { signIns } from '../sessions/tables';
-import { addressOf, isLive } from './members';
+import { addressOf, isLive, lockUsers, ownersOf } from './members';
 import { links, memberships, users } from './tables';
 
 /** Takes roles away, with their open invites. The caller holds the school's lock. */
 export async function revokeMemberships(tx: Transaction, ids: string[]) {
   if (ids.length === 0) return;
-  const owners = tx
-    .select({ id: memberships.userId })
-    .from(memberships)
-    .where(inArray(memberships.id, ids));
-  // Another school may be inviting or removing the same people just now.
-  const locked = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, owners))
-    .orderBy(sql`${users.email} collate "C"`)
-    .for('no key update');
-  const userIds = locked.map(({ id }) => id);
+  const userIds = await lockUsers(tx, inArray(users.id, ownersOf(tx, ids)));
 
   await tx
     .update(memberships)

@@ -114,7 +114,7 @@ export const links = pgTable(
     }),
     expiresAt: instant().notNull(),
   },
-  table => [index().on(table.userId)],
+  table => [index().on(table.userId), index().on(table.membershipId)],
 );
 
 /** Attempts counted here are shared by every API process. */

@@ -37,18 +37,20 @@ export const findMembers = (
         string | null
       >`case when ${memberships.status} = 'active' then ${users.displayName} end`,
       role: sql<Member['role']>`${memberships.role}`,
-      teacherName: teachers.name,
+      // As a join, this is planned row by row against every teacher just after "Invite all".
+      teacherName: sql<string | null>`${db
+        .select({ name: teachers.name })
+        .from(teachers)
+        .where(
+          and(
+            eq(teachers.schoolId, schoolId),
+            eq(teachers.id, memberships.teacherId),
+          ),
+        )}`,
       status: sql<Member['status']>`${memberships.status}`,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(
-      teachers,
-      and(
-        eq(teachers.schoolId, memberships.schoolId),
-        eq(teachers.id, memberships.teacherId),
-      ),
-    )
     .where(and(eq(memberships.schoolId, schoolId), isLive, ...filters))
     .orderBy(memberships.id);
 
@@ -57,7 +59,7 @@ export async function findMember(db: Queryable, schoolId: string, id: string) {
   return found(member);
 }
 
-export type FoundMember = Awaited<ReturnType<typeof findMember>>;
+type FoundMember = Awaited<ReturnType<typeof findMember>>;
 
 const fault = (field: string, message: string) =>
   invalid(message, { [field]: message });
