@@ -28,7 +28,7 @@ async function inviteMail(
   tx: Transaction,
   { membershipId }: InviteOrder,
   newUrl: NewUrl,
-) {
+): Promise<Mail | null> {
   await lockUsers(tx, inArray(users.id, ownersOf(tx, [membershipId])));
   const invite = await findOpenInvite(tx, membershipId);
   if (!invite) return null;
@@ -49,7 +49,7 @@ async function requestedMail(
   tx: Transaction,
   { purpose, to }: RequestedLinkOrder,
   newUrl: NewUrl,
-) {
+): Promise<Mail | null> {
   const [userId] = await lockUsers(tx, eq(users.email, to));
   if (!userId) return null;
   return {
@@ -66,7 +66,7 @@ async function requestedMail(
 export const writeLinkMail = (
   { db, clock, settings }: Services,
   order: LinkOrder,
-): Promise<Mail | null> =>
+) =>
   db.transaction(tx => {
     async function newUrl(userId: string) {
       const token = await issueLink(tx, clock, { ...order, userId });
