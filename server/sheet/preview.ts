@@ -32,7 +32,7 @@ function newAddresses({ addressed, registers }: Plan): SheetEntry[] {
   const newTeachers = new Set(registers.teachers.added);
   return [...addressed]
     .filter(([teacher]) => !newTeachers.has(teacher))
-    .map(([{ name, email }, row]) => ({
+    .map(([{ name, email = '' }, row]) => ({
       row,
       name,
       details: [t('sheet.preview.email', { email })],

@@ -11,8 +11,10 @@ import {
   takeJobResult,
 } from '@chalkweek/contract/api/generation';
 import { getVersion } from '@chalkweek/contract/api/versions';
+import { t } from '@chalkweek/contract/words';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { toast } from '../components/overlays/toast';
 import { openScreen } from '../navigation/navigationRef';
 import { useSchoolId } from '../session/useSession';
 import { useApiMutation } from './useApiMutation';
@@ -91,7 +93,14 @@ export function useStartGeneration() {
   const start = (from?: { mode: 'improve' | 'repair'; versionId: string }) =>
     run(
       { params, body: { from } },
-      { onSuccess: () => openScreen('Generate') },
+      {
+        onSuccess(job) {
+          if (from && (job.status === 'running' || job.mode !== from.mode)) {
+            toast(t('generate.alreadyRunning'));
+          }
+          openScreen('Generate');
+        },
+      },
     );
   return {
     isPending,

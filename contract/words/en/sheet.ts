@@ -104,7 +104,7 @@ export const sheet = {
       '“{{text}}” is beyond the last heading. Put quotation marks round any cell that holds the separator.',
     ambiguous:
       'The school has more than one “{{name}}”. Rename one of them first.',
-    listFull: 'A school can have at most {{most}}.',
+    listFull: 'This is one too many. A school can have at most {{limit}}.',
     emailTaken: 'This address belongs to {{name}}.',
     emailDiffers:
       '{{name}} already has the address {{email}}. Use that one, or change it on Teachers first.',

@@ -1,11 +1,15 @@
 import type { SheetColumn } from '@chalkweek/contract/api/sheet';
 import { append, groupBy, unique } from '@chalkweek/contract/collections';
+import {
+  codeFor,
+  SUBJECT_COLOURS,
+  USUAL_WEEKLY_LOAD,
+} from '@chalkweek/contract/defaults';
 import { LIMITS } from '@chalkweek/contract/limits';
 import type { School, Teacher } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import type { Complain } from '../problems';
 import type { SheetRow } from '../read/row';
-import { codeFor, SUBJECT_COLOURS, USUAL_WEEKLY_LOAD } from './defaults';
 import { nameKey, Register } from './register';
 
 /** A row of the sheet, with ids for its names. */
@@ -46,15 +50,9 @@ export function directoryOf(school: School) {
         column,
         t('fields.tooLong', { limit: LIMITS.nameLength }),
       );
-    if (school[list].length >= LIMITS[list] && !registers[list].has(name))
-      return complain(
-        column,
-        t('sheet.cell.listFull', {
-          most: t(`generate.counts.${list as keyof typeof registers}`, {
-            count: LIMITS[list],
-          }),
-        }),
-      );
+    const limit: number = LIMITS[list];
+    if (school[list].length >= limit && !registers[list].has(name))
+      return complain(column, t('sheet.cell.listFull', { limit }));
     return (
       registers[list].findOrAdd(name) ??
       complain(column, t('sheet.cell.ambiguous', { name }))

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { defaultMaxPerDay } from '@chalkweek/contract/defaults';
 import type { Requirement } from '@chalkweek/contract/school';
-import { defaultMaxPerDay } from './defaults';
 import type { Wish } from './directory';
 
 function doublesChange(

@@ -1,6 +1,7 @@
 import {
   type GenerationJob,
   isUnderWay,
+  type SetupCheck,
 } from '@chalkweek/contract/api/generation';
 import { useTranslation } from 'react-i18next';
 import { useLatestJob, usePrecheck } from '../../api/generation';
@@ -8,8 +9,9 @@ import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/screen/Screen';
 import { allOf, Loaded } from '../../components/states/Loaded';
 import { FailureReport } from './failure/FailureReport';
+import { Warnings } from './precheck/Findings';
 import { MissingParts } from './precheck/MissingParts';
-import { PrecheckCard } from './precheck/PrecheckCard';
+import { PrecheckCard, PrecheckLine } from './precheck/PrecheckCard';
 import { RunSteps } from './precheck/RunSteps';
 import { ProgressCard } from './ProgressCard';
 import { RunResult } from './result/RunResult';
@@ -46,6 +48,20 @@ function Outcome({
   );
 }
 
+function Run({ check, job }: { check: SetupCheck; job: GenerationJob }) {
+  const isOutdated = check.setupRevision > (job.setupRevision ?? Infinity);
+  const hasAnswer = Boolean(job.versionId) || job.causes.length > 0;
+  const isSettled = hasAnswer && !isOutdated && !isUnderWay(job);
+  const Precheck = isSettled ? PrecheckLine : PrecheckCard;
+  return (
+    <>
+      {isUnderWay(job) ? <ProgressCard job={job} /> : <Precheck {...check} />}
+      <Outcome key={job.id} job={job} isOutdated={isOutdated} />
+      {isSettled && <Warnings warnings={check.warnings} />}
+    </>
+  );
+}
+
 export default function GenerateScreen() {
   const query = allOf(usePrecheck(), useLatestJob());
   return (
@@ -55,20 +71,12 @@ export default function GenerateScreen() {
           if (check.missing.length > 0) {
             return <MissingParts check={check} />;
           }
-          const isOutdated =
-            check.setupRevision > (job?.setupRevision ?? Infinity);
-          return (
+          return job ? (
+            <Run check={check} job={job} />
+          ) : (
             <>
-              {job && isUnderWay(job) ? (
-                <ProgressCard job={job} />
-              ) : (
-                <PrecheckCard check={check} lastRun={isOutdated ? null : job} />
-              )}
-              {job ? (
-                <Outcome key={job.id} job={job} isOutdated={isOutdated} />
-              ) : (
-                <RunSteps />
-              )}
+              <PrecheckCard {...check} />
+              <RunSteps />
             </>
           );
         }}

@@ -6,13 +6,10 @@ import { Text } from '../../components/Text';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { Tone } from '../../theme/tokens';
 
-export interface Status {
+interface Props {
   icon: IconName;
   tone: Tone;
   title: string;
-}
-
-interface Props extends Status {
   subtitle?: string;
   /** Buttons, beside the title at a desk and under it on a phone. */
   actions?: ReactNode;

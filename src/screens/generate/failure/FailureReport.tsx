@@ -1,12 +1,9 @@
 import type { GenerationJob } from '@chalkweek/contract/api/generation';
 import { useTranslation } from 'react-i18next';
-import { useOpenAttempt } from '../../../api/generation';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { FirstFew } from '../../../components/lists/FirstFew';
-import { Text } from '../../../components/Text';
-import { openScreen } from '../../../navigation/navigationRef';
 import { StatusCard } from '../StatusCard';
+import { AttemptCard } from './AttemptCard';
 import { CauseCard } from './CauseCard';
 
 interface Props {
@@ -17,15 +14,8 @@ interface Props {
 
 export function FailureReport({ job, failure, isOutdated }: Props) {
   const { t } = useTranslation();
-  const attempt = useOpenAttempt();
   const { id: jobId, causes, hasAttempt } = job;
   const total = causes.length;
-
-  const openAttempt = () =>
-    attempt.run(
-      { params: { jobId } },
-      { onSuccess: ({ versionId }) => openScreen('Grid', { versionId }) },
-    );
 
   return (
     <>
@@ -41,24 +31,7 @@ export function FailureReport({ job, failure, isOutdated }: Props) {
               ? t('generate.failure.causes', { count: total })
               : (job.error ?? undefined)
           }
-          actions={
-            hasAttempt && (
-              <Button
-                variant="secondary"
-                icon="calendar-edit"
-                label={t('generate.failure.attempt')}
-                busy={attempt.isPending}
-                onPress={openAttempt}
-              />
-            )
-          }
-        >
-          {hasAttempt && (
-            <Text variant="caption" muted>
-              {t('generate.failure.attemptHint')}
-            </Text>
-          )}
-        </StatusCard>
+        />
       )}
       <FirstFew items={causes} few={8}>
         {(cause, causeIndex) => (
@@ -78,6 +51,7 @@ export function FailureReport({ job, failure, isOutdated }: Props) {
           />
         )}
       </FirstFew>
+      {hasAttempt && <AttemptCard jobId={jobId} />}
     </>
   );
 }

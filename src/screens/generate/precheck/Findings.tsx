@@ -31,7 +31,7 @@ export function Warnings({ warnings }: { warnings: Finding[] }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const { ink } = tones.warning;
-  return (
+  return warnings.length === 0 ? null : (
     <>
       <Tappable
         aria-expanded={isOpen}

@@ -1,64 +1,39 @@
-import type {
-  GenerationJob,
-  SetupCheck,
-} from '@chalkweek/contract/api/generation';
+import type { SetupCheck } from '@chalkweek/contract/api/generation';
 import { useTranslation } from 'react-i18next';
 import { useStartGeneration } from '../../../api/generation';
 import { Button } from '../../../components/Button';
+import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { type Status, StatusCard } from '../StatusCard';
+import { StatusCard } from '../StatusCard';
 import { describeCounts } from '../wording';
 import { Findings, Warnings } from './Findings';
 
-interface Props {
-  check: SetupCheck;
-  /** The latest run, if it was of this very set-up. */
-  lastRun: GenerationJob | null;
-}
-
-export function PrecheckCard({ check, lastRun }: Props) {
+function RunButton({ again }: { again?: boolean }) {
   const { t } = useTranslation();
   const start = useStartGeneration();
-  const { problems, warnings, counts } = check;
-  // A run's draft or report says more than the pre-check, which then steps back.
-  const isAnswered = Boolean(lastRun?.versionId || lastRun?.causes.length);
+  return (
+    <Button
+      icon="play"
+      variant={again ? 'secondary' : 'primary'}
+      label={t(again ? 'generate.runAgain' : 'generate.run')}
+      busy={start.isPending}
+      onPress={start.fresh}
+    />
+  );
+}
 
-  function status(): Status {
-    if (isAnswered) {
-      return {
-        icon: 'clipboard-list-outline',
-        tone: 'neutral',
-        title: t('generate.precheck.title'),
-      };
-    }
-    return problems.length > 0
-      ? {
-          icon: 'clipboard-alert-outline',
-          tone: 'danger',
-          title: t('generate.precheck.problems', { count: problems.length }),
-        }
-      : {
-          icon: 'clipboard-check-outline',
-          tone: 'success',
-          title: t('generate.precheck.ready'),
-        };
-  }
-
+export function PrecheckCard({ problems, warnings, counts }: SetupCheck) {
+  const { t } = useTranslation();
+  const count = problems.length;
   return (
     <StatusCard
-      {...status()}
+      icon={count > 0 ? 'clipboard-alert-outline' : 'clipboard-check-outline'}
+      tone={count > 0 ? 'danger' : 'success'}
+      title={t('generate.precheck.problems', { count })}
       subtitle={describeCounts(counts)}
-      actions={
-        <Button
-          icon="play"
-          variant={isAnswered ? 'secondary' : 'primary'}
-          label={t(isAnswered ? 'generate.runAgain' : 'generate.run')}
-          busy={start.isPending}
-          onPress={start.fresh}
-        />
-      }
+      actions={<RunButton />}
     >
-      {problems.length > 0 && !isAnswered && (
+      {count > 0 && (
         <>
           <Findings findings={problems} tone="danger" />
           <Text variant="caption" muted>
@@ -66,7 +41,17 @@ export function PrecheckCard({ check, lastRun }: Props) {
           </Text>
         </>
       )}
-      {warnings.length > 0 && <Warnings warnings={warnings} />}
+      <Warnings warnings={warnings} />
     </StatusCard>
   );
 }
+
+/** The pre-check steps back once a run of the same set-up has a draft or a report. */
+export const PrecheckLine = ({ counts }: SetupCheck) => (
+  <Row>
+    <Text grow variant="caption" muted>
+      {describeCounts(counts)}
+    </Text>
+    <RunButton again />
+  </Row>
+);

@@ -76,12 +76,17 @@ interface Props {
 export function ScoreCard({ score, firstPenalty, standing }: Props) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const pointsOf = (part: ScorePart) => score[part] * SCORE_WEIGHTS[part];
+  // Worst first, but not while the figures change: the parts would jump about.
+  const parts = standing
+    ? [...PARTS].sort((a, b) => pointsOf(b) - pointsOf(a))
+    : PARTS;
   return (
     <Card title={t('generate.score.title')}>
       <Penalty penalty={score.penalty} first={firstPenalty} />
       <Tiles columns={isWide ? 2 : 1}>
-        {PARTS.map(part => {
-          const count = score[part] * SCORE_WEIGHTS[part];
+        {parts.map(part => {
+          const count = pointsOf(part);
           return (
             <Column key={part} gap="xs" style={styles.part}>
               <Row align="flex-start">
