@@ -15,7 +15,7 @@ export const versions = {
     more: 'More',
     moreFor: 'Actions for version {{number}}',
     publish: 'Publish',
-    publishHint: 'Make this the timetable that teachers see.',
+    editCopy: 'Edit a copy',
     republish: 'Publish again',
     republishHint: 'Bring it back under a new number.',
     duplicate: 'Duplicate',

@@ -5,6 +5,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { useScreenParams } from '../../navigation/useScreenParams';
 import { useMembership } from '../../session/useSession';
+import { useVersionBar } from '../versions/useVersionBar';
 import { DraftGrid } from './editing/DraftGrid';
 import { NoTimetable } from './NoTimetable';
 import { ReadOnlyGrid } from './ReadOnlyGrid';
@@ -24,6 +25,7 @@ export default function GridScreen() {
     params.versionId ?? usualVersion(versions.data ?? [], isAdmin)?.id;
   const query = useVersion(versionId);
   const version = query.data;
+  const { actions, sheet } = useVersionBar(version, params);
 
   return (
     <Screen
@@ -32,7 +34,7 @@ export default function GridScreen() {
         version &&
         t(`grid.subtitle.${version.status}`, { number: version.number })
       }
-      actions={[]}
+      actions={actions}
     >
       {versionId ? (
         <Loaded query={query}>
@@ -49,6 +51,7 @@ export default function GridScreen() {
           {() => <NoTimetable isAdmin={isAdmin} />}
         </Loaded>
       )}
+      {sheet}
     </Screen>
   );
 }

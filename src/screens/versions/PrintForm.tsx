@@ -7,12 +7,11 @@ import { Segmented } from '../../components/choices';
 import { MultiPickerField } from '../../components/fields/PickerField';
 import { toastError } from '../../components/overlays/toast';
 import { Loaded } from '../../components/states/Loaded';
+import { VIEWS } from '../timetable/useGrid';
 import { htmlOf } from './paper/html';
-import { type OwnerKind, weeksOf } from './paper/pages';
+import { weeksOf } from './paper/pages';
 import { printHtml } from './paper/print';
 import type { VersionSheetProps, WeekOnShow } from './types';
-
-const KINDS = ['class', 'teacher', 'room'] as const;
 
 function PrintChoices({
   version,
@@ -22,17 +21,21 @@ function PrintChoices({
   week?: WeekOnShow;
 }) {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<OwnerKind>(week?.view ?? 'class');
-  const [ids, setIds] = useState(week?.id ? [week.id] : []);
+  const [kind, setKind] = useState(
+    VIEWS.find(view => view === week?.view) ?? 'class',
+  );
   const [isPrinting, startPrinting] = useTransition();
   const { owners, pageOf } = useMemo(
     () => weeksOf(version, kind),
     [version, kind],
   );
+  const onShow =
+    week && (owners.find(({ id }) => id === week.id) ?? owners.at(0));
+  const [ids, setIds] = useState(onShow ? [onShow.id] : []);
   const chosen = owners.filter(({ id, hasLessons }) =>
     ids.length > 0 ? ids.includes(id) : hasLessons,
   );
-  const kinds = KINDS.filter(
+  const kinds = VIEWS.filter(
     each => each !== 'room' || version.school.rooms.length > 0,
   );
 

@@ -34,7 +34,7 @@ const EDITING = {
 export function VersionMenu(props: VersionSheetProps) {
   const { version, onClose } = props;
   const { t } = useTranslation();
-  const tasks = useVersionTasks(version);
+  const tasks = useVersionTasks();
   const [chosen, setChosen] = useState<Action>();
   const mayEdit = useMembership().role === 'school_admin';
 
@@ -44,7 +44,7 @@ export function VersionMenu(props: VersionSheetProps) {
     }
     setChosen(action);
     if (action !== 'print' && action !== 'republish') {
-      tasks[action]()
+      tasks[action](version)
         .then(onClose, toastError)
         .finally(() => setChosen(undefined));
     }

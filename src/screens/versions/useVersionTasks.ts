@@ -14,33 +14,33 @@ import { csvOf } from './paper/csv';
 import { documentName } from './paper/documentName';
 
 /** The actions that need no form. Each settles when it is over. */
-export function useVersionTasks({ id, number }: VersionSummary) {
+export function useVersionTasks() {
   const { t } = useTranslation();
   const { api } = useServices();
   const generation = useStartGeneration();
-  const { mutateAsync: duplicate } = useDuplicateVersion();
+  const { mutateAsync: duplicate, isPending } = useDuplicateVersion();
   const { mutateAsync: remove } = useDeleteDraft();
-  const params = { versionId: id };
 
   return {
-    repair: () => generation.repair(id),
-    improve: () => generation.improve(id),
+    isDuplicating: isPending,
+    repair: ({ id }: VersionSummary) => generation.repair(id),
+    improve: ({ id }: VersionSummary) => generation.improve(id),
 
-    async duplicate() {
-      const copy = await duplicate({ params });
+    async duplicate({ id }: VersionSummary) {
+      const copy = await duplicate({ params: { versionId: id } });
       openScreen('Grid', { versionId: copy.id });
       toast(t('versions.duplicated', { number: copy.number }));
     },
 
-    async csv() {
-      const version = await api.call(getVersion, { params });
+    async csv({ id, number }: VersionSummary) {
+      const version = await api.call(getVersion, { params: { versionId: id } });
       const name = documentName(version);
       if (await saveFile({ name, kind: 'csv', text: csvOf(version) })) {
         toast(t('versions.exported', { number }));
       }
     },
 
-    async delete() {
+    async delete({ id, number }: VersionSummary) {
       const agreed = await confirm({
         title: t('versions.deleteTitle', { number }),
         message: t('versions.deleteMessage'),
@@ -48,7 +48,7 @@ export function useVersionTasks({ id, number }: VersionSummary) {
         destructive: true,
       });
       if (agreed) {
-        await remove({ params });
+        await remove({ params: { versionId: id } });
         openScreen('Versions');
         toast(t('versions.deleted', { number }));
       }
