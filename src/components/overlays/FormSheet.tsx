@@ -12,6 +12,8 @@ import { Sheet, type SheetProps } from './Sheet';
 interface Props extends Omit<SheetProps, 'footer'> {
   form: FormStatus;
   submitLabel?: string;
+  /** A second way to submit, beside the main button. */
+  otherSubmit?: { label: string; onPress: () => void };
   onDelete?: () => void;
 }
 
@@ -19,6 +21,7 @@ interface Props extends Omit<SheetProps, 'footer'> {
 export function FormSheet({
   form,
   submitLabel,
+  otherSubmit,
   onDelete,
   onClose,
   children,
@@ -60,6 +63,7 @@ export function FormSheet({
           label={t('common.cancel')}
           onPress={close}
         />
+        {otherSubmit && <Button variant="secondary" {...otherSubmit} />}
         <Button
           label={submitLabel ?? t('common.save')}
           busy={form.isSubmitting}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { openScreen } from '../../../navigation/navigationRef';
+import { ROUTES } from '../../../navigation/routes';
+
+const SCREENS = {
+  subjects: 'Subjects',
+  classes: 'Classes',
+  rooms: 'Rooms',
+  teachers: 'Teachers',
+  requirements: 'Constraints',
+} as const;
+
+export function NoRows({
+  list,
+  onAdd,
+}: {
+  list: keyof typeof SCREENS;
+  onAdd: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={ROUTES[SCREENS[list]].icon}
+      title={t(`setup.${list}.emptyTitle`)}
+      message={t(`setup.${list}.emptyMessage`)}
+    >
+      <Button icon="plus" label={t(`setup.${list}.add`)} onPress={onAdd} />
+      <Button
+        variant="secondary"
+        label={t('setup.requirements.import')}
+        onPress={() => openScreen('Constraints', { action: 'import' })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,28 @@
+import { useWorkloads } from '../../../api/overview';
+import { ListRow } from '../../../components/lists/ListRow';
+import { linkTo } from '../../../navigation/linkTo';
+import { RowsScreen } from '../rows/RowsScreen';
+import { subjectsLine } from '../wording';
+import { TeacherSheet } from './TeacherSheet';
+import { Utilisation } from './Utilisation';
+
+export default function TeachersScreen() {
+  const workloads = useWorkloads().data;
+  return (
+    <RowsScreen
+      list="teachers"
+      describe={subjectsLine}
+      renderRow={(shown, { id }) => {
+        const load = workloads?.byTeacher.get(id);
+        return (
+          <ListRow {...shown} {...linkTo('TeacherDetail', { teacherId: id })}>
+            {workloads && load && (
+              <Utilisation load={load} isPublished={workloads.isPublished} />
+            )}
+          </ListRow>
+        );
+      }}
+      Sheet={TeacherSheet}
+    />
+  );
+}
