@@ -1,5 +1,7 @@
-import { LIMITS } from '@chalkweek/contract/limits';
+import { LIMITS } from './limits';
 
+/** Stands in until the school has timings. */
+const USUAL_DAYS = 5;
 export const USUAL_WEEKLY_LOAD = 25;
 export const SUBJECT_COLOURS = [
   '#4F46E5',
@@ -15,8 +17,10 @@ export const SUBJECT_COLOURS = [
   '#B45309',
   '#475569',
 ];
+
 export const codeFor = (name: string) =>
   [...name].slice(0, 3).join('').toUpperCase();
+
 export const defaultMaxPerDay = (
   periods: number,
   days: number,
@@ -24,5 +28,5 @@ export const defaultMaxPerDay = (
 ) =>
   Math.min(
     LIMITS.slotsPerDay,
-    Math.max(Math.ceil(periods / days), allowDouble ? 2 : 1),
+    Math.max(Math.ceil(periods / (days || USUAL_DAYS)), allowDouble ? 2 : 1),
   );

@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { ROW_LISTS } from '@chalkweek/contract/api/setup';
+import { LIMITS } from '@chalkweek/contract/limits';
 import type { School } from '@chalkweek/contract/school';
 import { parseSchoolFile } from '@chalkweek/contract/schoolFile';
+import { disagreements } from '@chalkweek/contract/schoolFile/agreement';
+import { t } from '@chalkweek/contract/words';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { revokeChangedTeachers } from '../accounts/revoke';
@@ -19,7 +23,7 @@ import {
 type Row = School[SetupList][number];
 
 /**
- * The one way to write a set-up. Under the school's lock, `change` is given
+ * Writes a set-up. Under the school's lock, `change` is given
  * a copy of today's school and returns the next, which must pass as a school file.
  * Only the rows that differ are written, and the revision rises if any do.
  */
@@ -33,6 +37,42 @@ export async function changeSetup(
   const after = checkedSchool(
     await change(structuredClone(before), setupRevision),
   );
+  return saveSetup(tx, schoolId, setupRevision, before, after);
+}
+
+/**
+ * The quick way, for rows whose shape an endpoint has checked. `edit` leaves the
+ * school that it is given alone, so the rows that it keeps need no copy and no second parse.
+ */
+export async function editSetup(
+  tx: Transaction,
+  schoolId: string,
+  edit: (school: School) => School | Promise<School>,
+) {
+  const { setupRevision } = await lockSchool(tx, schoolId);
+  const before = await loadSchool(tx, schoolId);
+  const after = await edit(before);
+  for (const list of ROW_LISTS) {
+    const limit = LIMITS[list];
+    if (after[list].length > limit)
+      throw invalid(t('fields.tooMany', { limit }));
+  }
+  const [problem] = disagreements(after);
+  if (problem) {
+    const field = problem.path.slice(2).join('.');
+    throw invalid(problem.message, { [field]: problem.message });
+  }
+  await saveSetup(tx, schoolId, setupRevision, before, after);
+  return { before, after };
+}
+
+async function saveSetup(
+  tx: Transaction,
+  schoolId: string,
+  setupRevision: number,
+  before: School,
+  after: School,
+): Promise<School> {
   if (isDeepStrictEqual(before, after)) return after;
 
   await revokeChangedTeachers(tx, schoolId, before.teachers, after.teachers);

@@ -1,3 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import {
+  assignDay,
+  copyRequirements,
+  getSetup,
+  type Resource,
+  resources,
+} from '@chalkweek/contract/api/setup';
+import type { School } from '@chalkweek/contract/school';
 import type { FastifyInstance } from 'fastify';
+import { inviteTeacher } from '../accounts/invites';
+import type { Transaction } from '../db/database';
+import type { ScopedSchool } from '../http/access';
+import { stale } from '../http/refusal';
+import { route } from '../http/route';
+import { editSetup } from './changeSetup';
+import { loadSetup } from './loadSchool';
+import { copiesOf, withRequirement } from './requirements';
+import { refuseStale, stampOf, withNamedRow } from './rows';
+import { withDayAssigned, withTemplate } from './timings';
+import { refuseIfUsed } from './uses';
 
-export function setupRoutes(_app: FastifyInstance) {}
+interface Saved<Form> {
+  school: ScopedSchool;
+  before: School;
+  row: Form & { id: string };
+}
+
+function resourceRoutes<Form extends object>(
+  app: FastifyInstance,
+  { name: list, ...calls }: Resource<Form>,
+  withRow: (school: School, id: string, form: Form) => School,
+  afterSave?: (tx: Transaction, saved: Saved<Form>) => Promise<void>,
+) {
+  const { db, clock } = app.services;
+
+  const save = (
+    school: ScopedSchool,
+    id: string,
+    form: Form,
+    seenAt?: string,
+  ) =>
+    db.transaction(async tx => {
+      const key = { schoolId: school.id, list, id };
+      const { before } = await editSetup(tx, school.id, async today => {
+        if (seenAt) await refuseStale(tx, key, seenAt);
+        return withRow(today, id, form);
+      });
+      await afterSave?.(tx, { school, before, row: { ...form, id } });
+      return stampOf(tx, key);
+    });
+
+  route(
+    app,
+    calls.list,
+    async ({ school }) => (await loadSetup(db, school.id))[list],
+  );
+
+  route(app, calls.create, ({ school, body }) =>
+    save(school, randomUUID(), body),
+  );
+
+  route(app, calls.update, ({ school, params, body }) =>
+    save(school, params.id, calls.form.parse(body), body.updatedAt),
+  );
+
+  route(app, calls.remove, ({ params, query }) =>
+    db.transaction(async tx => {
+      const key = { ...params, list };
+      await editSetup(tx, key.schoolId, async today => {
+        await refuseStale(tx, key, query.updatedAt);
+        await refuseIfUsed(tx, clock, today, key);
+        return {
+          ...today,
+          [list]: today[list].filter(({ id }) => id !== key.id),
+        };
+      });
+    }),
+  );
+}
+
+export function setupRoutes(app: FastifyInstance) {
+  route(app, getSetup, ({ db, school }) => loadSetup(db, school.id));
+
+  resourceRoutes(app, resources.templates, withTemplate);
+  resourceRoutes(app, resources.requirements, withRequirement);
+  resourceRoutes(app, resources.subjects, (school, id, form) =>
+    withNamedRow(school, 'subjects', { ...form, id }),
+  );
+  resourceRoutes(app, resources.rooms, (school, id, form) =>
+    withNamedRow(school, 'rooms', { ...form, id }),
+  );
+  resourceRoutes(app, resources.classes, (school, id, form) =>
+    withNamedRow(school, 'classes', { ...form, id }),
+  );
+  resourceRoutes(
+    app,
+    resources.teachers,
+    (school, id, form) => withNamedRow(school, 'teachers', { ...form, id }),
+    (tx, { school, before, row }) =>
+      inviteTeacher(
+        tx,
+        school,
+        row,
+        before.teachers.find(({ id }) => id === row.id)?.email,
+      ),
+  );
+
+  route(app, assignDay, ({ db, school, body }) =>
+    db.transaction(async tx => {
+      await editSetup(tx, school.id, async today => {
+        const { dayAssignments } = await loadSetup(tx, school.id);
+        const current = dayAssignments.find(
+          day => day.weekday === body.weekday,
+        );
+        if (current?.updatedAt !== body.updatedAt) throw stale(current);
+        return withDayAssigned(today, body);
+      });
+    }),
+  );
+
+  route(app, copyRequirements, async ({ db, school, params, body }) => {
+    const { before, after } = await db.transaction(tx =>
+      editSetup(tx, school.id, today => ({
+        ...today,
+        requirements: [
+          ...today.requirements,
+          ...copiesOf(today, params.id, body),
+        ],
+      })),
+    );
+    return { added: after.requirements.length - before.requirements.length };
+  });
+}
