@@ -20,3 +20,25 @@ export function minimal<Item>(
   }
   return kept;
 }
+
+/** Where nearly all of a long list is needed, thinning it would cost a test for each item. */
+const MOST_THINNING_TESTS = 150;
+
+/** A few items that are `enough`, as all of them are, from as near the start as can be. */
+export function earliestFew<Item>(
+  items: readonly Item[],
+  enough: (kept: Item[]) => boolean,
+): Item[] {
+  let tooFew = 0;
+  let plenty = items.length;
+  while (plenty - tooFew > 1) {
+    const count = Math.min(2 * tooFew + 1, (tooFew + plenty) >> 1);
+    if (enough(items.slice(0, count))) plenty = count;
+    else tooFew = count;
+  }
+  let tests = 0;
+  return minimal(
+    items.slice(0, plenty),
+    kept => kept.length > 0 && tests++ < MOST_THINNING_TESTS && enough(kept),
+  );
+}

@@ -12,6 +12,9 @@ export interface Problem {
   requirementIds: string[];
 }
 
+/** More than this nearly always come from one mistake, such as a missing day. */
+const MOST_PROBLEMS = 100;
+
 const OWNERS_IN_ORDER = ['teachers', 'rooms', 'classes'];
 
 const ownerRank = (conflict: Conflict) =>
@@ -54,8 +57,14 @@ const concernSameLessons = (
   { requirementIds: other }: Conflict,
 ) => 2 * countCommon(one, other) > Math.max(one.length, other.length);
 
-/** Equal for requirements that fail alone in just the same way, which one sentence can cover. */
+/** Equal for classes or requirements that fail alone in just the same way, which one sentence can cover. */
 export function likenessOf(proof: Blamed): string | undefined {
+  if (
+    proof.kind === 'overfull' &&
+    proof.limits.length === 0 &&
+    proof.owner.table === 'classes'
+  )
+    return `${proof.needed} ${proof.room}`;
   if (proof.kind !== 'cramped') return undefined;
   const fields = proof.limits.map(limit => limit.field);
   return JSON.stringify([
@@ -69,8 +78,7 @@ export function likenessOf(proof: Blamed): string | undefined {
 
 function areOneFault(one: Blamed, other: Blamed) {
   if (familyOf(one) !== familyOf(other)) return false;
-  if (one.kind === 'cramped' && likenessOf(one) === likenessOf(other))
-    return true;
+  if (likenessOf(one) && likenessOf(one) === likenessOf(other)) return true;
   const [ours, theirs] = [sharedLimits(one), sharedLimits(other)];
   if (ours.length > 0 && theirs.length > 0 && areNested(ours, theirs))
     return true;
@@ -92,6 +100,7 @@ export function problemsOf(
   const misfixed = new Set<string>();
 
   for (const conflict of [...conflicts].sort(plainestFirst)) {
+    if (problems.length === MOST_PROBLEMS) break;
     // The groups of one class repeat its conflicts, and blaming each again is slow.
     const identity = JSON.stringify([
       conflict.kind,

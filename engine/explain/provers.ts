@@ -26,7 +26,6 @@ type Prover = (model: Model) => Conflict[];
 const QUICK_PROVERS = {
   noTeacher: subjectsWithoutTeacher,
   weekLoad: overloadedTeachers,
-  staffing: understaffedSubjects,
   blockSeats: unseatedBlocks,
   pinClosed: closedPins,
   pinsExceed: contraryPins,
@@ -35,6 +34,7 @@ const QUICK_PROVERS = {
   pinsOverwork: overworkingPins,
   overfull: crowdedResources,
   cramped: crampedUnits,
+  staffing: understaffedSubjects,
   squeeze: crowdedResources,
 };
 

@@ -150,6 +150,7 @@ const PLANTERS = {
           'requirements',
           rows.map(row => row.id),
           { unavailable },
+          rows[0].classId,
         );
   },
   'too few rooms': ({ rows, school }) => {

@@ -1,6 +1,7 @@
 export const causes = {
-  likewise: '{{sentence}} The same goes for {{lessons}}.',
+  likewise: '{{sentence}} The same goes for {{names}}.',
   oneSubject: '{{subject}} with {{classes}}',
+  lostSlot: 'slot {{number}}',
   fromTo: 'from {{from}} to {{to}}',
   withTeacher: '{{lesson}} with {{teacher}}',
   periods_one: '1 period',

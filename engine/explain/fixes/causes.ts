@@ -1,25 +1,34 @@
 import type { Cause } from '@chalkweek/contract/report';
 import type { SchoolIndex } from '../../schoolIndex';
 import type { Conflict } from '../conflict';
-import { minimal } from '../minimal';
+import { earliestFew } from '../minimal';
 import { problemsOf, type Problem } from '../problems';
 import { isPast, leisureUntil, shareOf, type Effort } from '../trial';
 import { describeEdits } from '../words/changeWords';
 import { describeProblem } from '../words/sentence';
-import { changesOf, editsOf } from './edits';
+import { changesOf, editsOf, type Step } from './edits';
 import { judgeOf, type Test } from './judge';
 import { remediesFor, type Remedy } from './remedies';
 import { triedOnWholeSchool, type Tried } from './wholeSchool';
 
 const MOST_FIXES = 3;
 
+const changesAlike = (one: Step[], other: Step[]) =>
+  JSON.stringify(changesOf(one)) === JSON.stringify(changesOf(other));
+
 /** The fewest steps that pass `suffices`. The cheaper `removes` does most of the thinning. */
-function leastOf(remedy: Remedy, removes: Test, suffices: Test) {
+function leastOf(
+  remedy: Remedy,
+  removes: Test,
+  suffices: Test,
+  mustSettle: () => boolean,
+) {
   for (const plan of remedy.plans()) {
     if (plan.length === 0 || !removes(plan)) continue;
-    const steps = minimal(plan, kept => kept.length > 0 && removes(kept));
-    if (suffices === removes || suffices(steps)) return { plan, steps };
-    if (suffices(plan)) return { plan, steps: minimal(plan, suffices) };
+    const steps = earliestFew(plan, removes);
+    if (suffices === removes || suffices(steps) || mustSettle())
+      return { plan, steps };
+    if (suffices(plan)) return { plan, steps: earliestFew(plan, suffices) };
   }
 }
 
@@ -42,6 +51,7 @@ export function causesOf(
       { conflicts, problems },
       effort,
     );
+    const isLate = () => isPast(effort.deadline);
     const found: Tried[] = [];
     const tryEach = (isDrastic: boolean, suffices: Test) => {
       for (const remedy of remedies.filter(
@@ -52,9 +62,12 @@ export function causesOf(
           (isPast(othersBy) || remedy.isFallback ? 1 : MOST_FIXES)
         )
           continue;
-        const least = leastOf(remedy, removes, suffices);
-        // One that the clock cut short changes more than it has to.
-        if (!least || isPast(effort.deadline)) continue;
+        if (isLate()) return;
+        const least = leastOf(remedy, removes, suffices, isLate);
+        // One that the clock cut short may change more than it has to, but is better than none.
+        if (!least || (isLate() && found.length > 0)) continue;
+        if (found.some(({ steps }) => changesAlike(steps, least.steps)))
+          continue;
         found.push({ problem, remedy, ...least });
         effort.deadline = othersBy;
       }
@@ -76,7 +89,7 @@ export function causesOf(
       ? []
       : fixesFor(
           problem,
-          shareOf(deadline, 3 / (left + 2)),
+          shareOf(deadline, left > 1 ? 0.5 : 1),
           shareOf(leisure, 0.5 / left),
         );
   });

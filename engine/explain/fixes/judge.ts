@@ -1,14 +1,18 @@
-import type { School } from '@chalkweek/contract/school';
+import { unique } from '@chalkweek/contract/collections';
+import type { Requirement, School } from '@chalkweek/contract/school';
 import { applyChanges } from '../../changes';
-import type { SchoolIndex } from '../../schoolIndex';
+import { indexSchool, type SchoolIndex } from '../../schoolIndex';
 import { shortfallOf, type Conflict } from '../conflict';
 import { uncoveredTimes } from '../counting/cover';
 import { modelOf } from '../model';
+import { possibleTeachers } from '../pools';
 import type { Problem } from '../problems';
 import { quickConflicts, remainsOf } from '../provers';
-import { subSchool } from '../subSchool';
+import { rowsOf, subSchool } from '../subSchool';
 import { isPast, quickTry, type Effort } from '../trial';
 import { changesOf, type Step } from './edits';
+
+const LARGEST_COUNTED_WHOLE = 500;
 
 export type Test = (steps: Step[]) => boolean;
 
@@ -23,9 +27,35 @@ const isWithin = (found: Conflict, known: Conflict) =>
   shortfallOf(found) <= shortfallOf(known) &&
   found.requirementIds.every(id => known.requirementIds.includes(id));
 
+/** The part of a school that shares a teacher, class or room with some requirements. */
+function neighbourhood(school: School, requirementIds: Set<string>) {
+  const index = indexSchool(school);
+  const needsOf = (row: Requirement) => [
+    possibleTeachers(index, row),
+    index.classIdsOf(row),
+    row.roomIds ?? [],
+  ];
+  const needed = new Set(
+    unique(
+      rowsOf(index.requirements, [...requirementIds]).flatMap(needsOf),
+    ).flat(),
+  );
+  const near = school.requirements.filter(row =>
+    needsOf(row).some(ids => ids.some(id => needed.has(id))),
+  );
+  return subSchool(
+    index,
+    near.map(row => row.id),
+  );
+}
+
 /** What counting can prove about the teachers, classes and rooms of some requirements. */
 function conflictsAround(school: School, requirementIds: Set<string>) {
-  const model = modelOf(school);
+  const model = modelOf(
+    school.requirements.length > LARGEST_COUNTED_WHOLE
+      ? neighbourhood(school, requirementIds)
+      : school,
+  );
   const own = new Set(
     model.units.filter(unit => requirementIds.has(unit.members[0].id)),
   );

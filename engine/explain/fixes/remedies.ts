@@ -79,6 +79,14 @@ export function remediesFor(
     among.filter(isWanted).map(limit => easing(index, limit));
   const easeField = (among: Limit[], ...fields: Limit['field'][]) =>
     ease(among, ({ field }) => fields.includes(field));
+  // People are asked in turn, to find the one who need give least. Rooms are opened one by one.
+  const openSlots = () => {
+    const closures = blamed.filter(({ field }) => field === 'unavailable');
+    return inTurns([
+      ease(closures, ({ table }) => table === 'rooms').flat(),
+      ...ease(closures, ({ table }) => table !== 'rooms'),
+    ]);
+  };
   const unfix = (activities: boolean) => {
     const ids = rows
       .filter(row => isActivity(index, row) === activities)
@@ -107,7 +115,7 @@ export function remediesFor(
   ];
 
   return [
-    { plans: () => [easeField(blamed, 'unavailable').flat()], mayWiden: true },
+    { plans: () => [openSlots()], mayWiden: true },
     {
       plans: () => [inTurns(ease(blamed, ({ field }) => isTeacherCap(field)))],
     },
@@ -138,7 +146,10 @@ export function remediesFor(
     },
     {
       plans: () => [
-        [...easeField(limits, 'doublesPerWeek').flat(), ...cuts(index, rows)],
+        inTurns([
+          cuts(index, rows),
+          easeField(limits, 'doublesPerWeek').flat(),
+        ]),
       ],
       isDrastic: true,
     },

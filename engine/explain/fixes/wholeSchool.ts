@@ -41,7 +41,7 @@ function sufficient(
   if (isPast(deadline)) return undefined;
   const eased = applyChanges(
     school,
-    changesOf(fixes.flatMap(fix => fix.steps)),
+    fixes.flatMap(fix => changesOf(fix.steps)),
   );
   if (!passesCounting(eased)) return undefined;
   const attempt = quickTry(eased, { deadline: shareOf(deadline, 0.4), seed });

@@ -34,7 +34,11 @@ function timesDropped(
       t('rules.slot', {
         day: weekdayName(weekday),
         label: unique(
-          times.map(time => index.slotAt(time)?.label ?? time.slotIndex + 1),
+          times.map(
+            time =>
+              index.slotAt(time)?.label ??
+              t('causes.lostSlot', { number: time.slotIndex + 1 }),
+          ),
         ).join(t('rules.list.separator')),
       }),
   );

@@ -117,12 +117,18 @@ export function describeProblem(
   const [plainest, ...others] = proofs;
   const sentence = sentenceFor(naming, plainest);
   const likeness = likenessOf(plainest);
-  const alike = others
-    .filter(proof => likeness && likenessOf(proof) === likeness)
-    .flatMap(proof => leadsOf(index, proof));
-  const message =
-    alike.length > 0
-      ? t('causes.likewise', { sentence, lessons: naming.lessons(alike) })
-      : sentence;
-  return naming.finding(message, requirementIds);
+  const alike = others.filter(
+    proof => likeness && likenessOf(proof) === likeness,
+  );
+  const names =
+    'owner' in plainest
+      ? naming.rows(
+          plainest.owner.table,
+          alike.flatMap(proof => ('owner' in proof ? proof.owner.ids : [])),
+        )
+      : naming.lessons(alike.flatMap(proof => leadsOf(index, proof)));
+  return naming.finding(
+    names ? t('causes.likewise', { sentence, names }) : sentence,
+    requirementIds,
+  );
 }
