@@ -7,7 +7,7 @@ import { indexSchool } from '@chalkweek/engine/schoolIndex';
 import type { Transaction } from '../db/database';
 import { conflict, invalid } from '../http/refusal';
 import { changeSetup } from '../setup/changeSetup';
-import { loadSchool } from '../setup/loadSchool';
+import { readSchool } from '../setup/readSchool';
 import { beginDraftEdit } from '../versions/drafts';
 import {
   addLessons,
@@ -19,7 +19,7 @@ import {
 /** Judges an edit against the draft and the set-up as they stand under the school's lock. */
 export async function saveEdit(tx: Transaction, draft: VersionKey, sent: Edit) {
   await beginDraftEdit(tx, draft);
-  const school = await loadSchool(tx, draft.schoolId);
+  const school = await readSchool(tx, draft.schoolId);
   const lessons = await loadLessons(tx, draft.id);
 
   const edit = matchEdit({ school, lessons }, sent);

@@ -3,7 +3,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Queryable } from '../db/database';
 import { found } from '../http/refusal';
-import { loadSchool } from '../setup/loadSchool';
+import { readSchool } from '../setup/readSchool';
 import { loadLessons, type VersionKey } from './lessons';
 import { versions } from './tables';
 
@@ -60,7 +60,7 @@ export async function loadVersion(
   const { snapshot, ...version } = found(row);
   return {
     ...version,
-    school: snapshot ?? (await loadSchool(db, key.schoolId)),
+    school: snapshot ?? (await readSchool(db, key.schoolId)),
     lessons: await loadLessons(db, key.id),
   };
 }
