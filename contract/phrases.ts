@@ -1,8 +1,9 @@
 import { t } from './words';
 
+const WEEKDAYS = t('rules.weekdays', { returnObjects: true });
+
 /** 1 is Monday. */
-export const weekdayName = (weekday: number): string =>
-  t('rules.weekdays', { returnObjects: true })[weekday - 1];
+export const weekdayName = (weekday: number): string => WEEKDAYS[weekday - 1];
 
 /** "A, B and C". Past `most` items, it ends "and 4 more". */
 export function listOf(

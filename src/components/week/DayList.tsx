@@ -99,7 +99,7 @@ function PeriodRow(frame: { dayName: string; slot: Slot; cell: WeekCell }) {
         <Text variant="fine" muted numberOfLines={1}>
           {slot.label}
         </Text>
-        <Flags mark={mark} locked={cell.locked} />
+        <Flags {...mark} locked={cell.locked} />
       </Column>
     </CellFrame>
   );

@@ -1,5 +1,6 @@
 import type { Slot } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space, typography } from '../../theme/tokens';
 import { Text } from '../Text';
@@ -14,38 +15,59 @@ interface Props {
   compact: boolean;
 }
 
+// A pick-up changes the ground of every cell, but few of their words.
+const Fine = memo(({ text }: { text: string }) => (
+  <Text grow variant="fine" muted numberOfLines={1}>
+    {text}
+  </Text>
+));
+
+const Title = memo(
+  ({
+    text,
+    muted,
+    struck,
+  }: {
+    text: string;
+    muted?: boolean;
+    struck: boolean;
+  }) => (
+    <Text
+      variant="label"
+      muted={muted}
+      numberOfLines={1}
+      style={struck && styles.struck}
+    >
+      {text}
+    </Text>
+  ),
+);
+
 export function TableCell({ compact, ...frame }: Props) {
   const { slot, cell } = frame;
   const { lessons, mark, dimmed } = cell;
   const { title, detail } = summarise(lessons, compact);
-  const closed = cell.unavailable && !compact && t('grid.week.unavailable');
-  const flags = <Flags mark={mark} locked={cell.locked} />;
+  const closed = cell.unavailable && !compact ? t('grid.week.unavailable') : '';
+  const flags = <Flags {...mark} locked={cell.locked} />;
   return (
     <CellFrame {...frame} style={[styles.cell, compact && styles.compact]}>
       <Accent lessons={lessons} dimmed={dimmed} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text grow variant="fine" muted numberOfLines={1}>
-            {compact ? slot.start : `${slot.label} · ${spanOf(slot)}`}
-          </Text>
+          <Fine
+            text={compact ? slot.start : `${slot.label} · ${spanOf(slot)}`}
+          />
           {!compact && flags}
         </View>
         {lessons.length > 0 && (
-          <Text
-            variant="label"
+          <Title
+            text={title}
             muted={dimmed}
-            numberOfLines={1}
-            style={lessons.every(own => own.struck) && styles.struck}
-          >
-            {title}
-          </Text>
+            struck={lessons.every(own => own.struck)}
+          />
         )}
         <View style={styles.line}>
-          {!(compact && mark) && (
-            <Text grow variant="fine" muted numberOfLines={1}>
-              {detail || closed}
-            </Text>
-          )}
+          {!(compact && mark) && <Fine text={detail || closed} />}
           {compact && flags}
         </View>
         {cell.note ? (

@@ -1,6 +1,6 @@
 import { unique } from '@chalkweek/contract/collections';
 import type { Slot } from '@chalkweek/contract/school';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colours, radii, surfaces, tones } from '../../theme/tokens';
 import { Icon } from '../Icon';
@@ -62,32 +62,47 @@ export function CellFrame({
   );
 }
 
+type AccentProps = Pick<WeekCell, 'lessons' | 'dimmed'>;
+
+const coloursOf = ({ lessons }: AccentProps) =>
+  unique(lessons.map(({ colour }) => colour));
+
 /** A bar in the colour of each subject. */
-export const Accent = ({
-  lessons,
-  dimmed,
-}: Pick<WeekCell, 'lessons' | 'dimmed'>) => (
-  <View style={[styles.accent, dimmed && styles.faint]}>
-    {unique(lessons.map(({ colour }) => colour)).map((backgroundColor, nth) => (
-      <View key={nth} style={[styles.stripe, { backgroundColor }]} />
-    ))}
-  </View>
+export const Accent = memo(
+  (props: AccentProps) => (
+    <View style={[styles.accent, props.dimmed && styles.faint]}>
+      {coloursOf(props).map((backgroundColor, nth) => (
+        <Stripe key={nth} backgroundColor={backgroundColor} />
+      ))}
+    </View>
+  ),
+  (a, b) =>
+    a.dimmed === b.dimmed && coloursOf(a).join() === coloursOf(b).join(),
 );
 
-export const Flags = ({ mark, locked }: Pick<WeekCell, 'mark' | 'locked'>) =>
-  mark || locked ? (
-    <View style={styles.flags}>
-      {locked && <Icon name="lock" size={14} />}
-      {mark?.icon && (
-        <Icon name={mark.icon} size={14} colour={tones[mark.tone].ink} />
-      )}
-      {mark?.label ? (
-        <Text variant="small" tone={mark.tone} numberOfLines={1}>
-          {mark.label}
-        </Text>
-      ) : null}
-    </View>
-  ) : null;
+const Stripe = memo((fill: { backgroundColor: string }) => (
+  <View style={[styles.stripe, fill]} />
+));
+
+export const Flags = memo(
+  ({
+    tone = 'neutral',
+    icon,
+    label,
+    locked,
+  }: Partial<WeekCell['mark']> & Pick<WeekCell, 'locked'>) =>
+    icon || label || locked ? (
+      <View style={styles.flags}>
+        {locked && <Icon name="lock" size={14} />}
+        {icon && <Icon name={icon} size={14} colour={tones[tone].ink} />}
+        {label ? (
+          <Text variant="small" tone={tone} numberOfLines={1}>
+            {label}
+          </Text>
+        ) : null}
+      </View>
+    ) : null,
+);
 
 const styles = StyleSheet.create({
   frame: { ...surfaces.card, pointerEvents: 'box-only' },

@@ -30,6 +30,7 @@ export default function GridScreen() {
   return (
     <Screen
       scroll={false}
+      title={isAdmin ? undefined : version?.school.name}
       subtitle={
         version &&
         t(`grid.subtitle.${version.status}`, { number: version.number })

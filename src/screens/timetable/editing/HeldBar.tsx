@@ -52,10 +52,7 @@ export function HeldBar({ grid, editor, zones, held, aimed, fault }: Props) {
     ) : (
       <Row wrap gap="none" style={styles.legend}>
         {LEGEND.map(kind => (
-          <Flags
-            key={kind}
-            mark={{ ...LOOKS[kind], label: t(`grid.legend.${kind}`) }}
-          />
+          <Flags key={kind} {...LOOKS[kind]} label={t(`grid.legend.${kind}`)} />
         ))}
       </Row>
     );

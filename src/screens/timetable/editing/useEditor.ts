@@ -5,7 +5,7 @@ import { amended } from '@chalkweek/engine/edit/amend';
 import { bestChain } from '@chalkweek/engine/edit/chain';
 import type { Allowed } from '@chalkweek/engine/edit/drops';
 import { editOf } from '@chalkweek/engine/edit/moves';
-import type { Piece } from '@chalkweek/engine/edit/pieces';
+import { covers, type Piece } from '@chalkweek/engine/edit/pieces';
 import { trayOf } from '@chalkweek/engine/edit/tray';
 import { sameTime } from '@chalkweek/engine/schoolIndex';
 import { useMemo } from 'react';
@@ -65,7 +65,11 @@ export function useEditor(versionId: string, grid: Grid) {
   }
 
   function press(time: Time) {
-    if (verdictAt(time)) {
+    if (
+      held &&
+      verdictAt(time) &&
+      !covers(held.piece, held.piece.start, time)
+    ) {
       return dropAt(time);
     }
     // Where lessons clash, each press picks up the next, and the last puts it down.
