@@ -9,10 +9,10 @@ import { cancelCovers, loadLiveCovers } from './cancelCovers';
 import type { CoverChange } from './context';
 import { tellAbsentTeachers, tellAdminsOfLostCover } from './coverNotices';
 import { isFree, occasionOf } from './freeTeachers';
+import type { PublishedLesson } from './publishedSetup';
 import {
   lessonsOf,
   loadTimetables,
-  type PublishedLesson,
   type PublishedTimetable,
   readTimetables,
 } from './publishedTimetable';

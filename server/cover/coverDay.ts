@@ -6,7 +6,7 @@ import type { Queryable } from '../db/database';
 import type { ScopedSchool } from '../http/access';
 import { absencesOn, loadApprovedLeave } from './absences';
 import { asLeave } from './leaveRecords';
-import type { PublishedLesson } from './publishedTimetable';
+import type { PublishedLesson } from './publishedSetup';
 import { loadCalendar } from './schoolCalendar';
 import { substitutionReader } from './substitutionState';
 import { substitutions } from './tables';

@@ -1,7 +1,7 @@
 import { weekdayOf } from '@chalkweek/contract/calendar';
 import { isAwayIn, overlaps } from '@chalkweek/contract/leaveRules';
 import type { Slot } from '@chalkweek/contract/school';
-import type { PublishedLesson } from './publishedTimetable';
+import type { PublishedLesson } from './publishedSetup';
 import type { Staff, StaffMember } from './staff';
 import type { LeaveRow, SubstitutionRow } from './tables';
 

@@ -1,26 +1,16 @@
-import type { LessonDetails } from '@chalkweek/contract/api/cover';
 import type { Timings } from '@chalkweek/contract/api/leave';
 import { byId, groupBy } from '@chalkweek/contract/collections';
-import type { School } from '@chalkweek/contract/school';
-import { namesOf } from '@chalkweek/engine/names';
-import { indexSchool } from '@chalkweek/engine/schoolIndex';
 import { inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../db/database';
-import { found } from '../http/refusal';
-import { lessons, versions } from '../versions/tables';
+import { lessons } from '../versions/tables';
+import {
+  describeLessons,
+  type PublishedLesson,
+  readSetups,
+} from './publishedSetup';
 
-export const LESSONS_KEPT = 150_000;
-
-export interface PublishedLesson {
-  id: string;
-  weekday: number;
-  teacherId: string;
-  classId: string;
-  subjectId: string;
-  roomId: string | null;
-  details: LessonDetails;
-}
+const LESSONS_KEPT = 150_000;
 
 /** What cover needs of a published or archived version. */
 export interface PublishedTimetable extends Timings {
@@ -33,52 +23,29 @@ export interface PublishedTimetable extends Timings {
 export const lessonsOf = (timetable: PublishedTimetable, teacherId: string) =>
   timetable.byTeacher.get(teacherId) ?? [];
 
-function resolve(snapshot: School, rows: (typeof lessons.$inferSelect)[]) {
-  const index = indexSchool(snapshot);
-  const names = namesOf(index);
-  const resolved = rows.map((row): PublishedLesson => {
-    const { id, weekday, teacherId, roomId, requirementId } = row;
-    const { classId, subjectId } = found(index.requirements.get(requirementId));
-    const subject = found(index.subjects.get(subjectId));
-    const details = {
-      slot: found(index.slotAt(row)),
-      className: names.class(classId),
-      subjectName: subject.name,
-      subjectCode: subject.code,
-      colour: subject.colour,
-      roomName: roomId && names.room(roomId),
-    };
-    return { id, weekday, teacherId, classId, subjectId, roomId, details };
-  });
-  resolved.sort((a, b) => a.details.slot.index - b.details.slot.index);
-  return {
-    days: index.week,
-    weekDays: index.week.map(({ weekday }) => weekday),
-    lessons: byId(resolved),
-    byTeacher: groupBy(resolved, ({ teacherId }) => teacherId),
-  };
-}
-
 /** Keeps nothing, so it is safe for a version whose publishing may yet be undone. */
 export async function readTimetables(
   db: Queryable,
   ids: string[],
 ): Promise<PublishedTimetable[]> {
   if (ids.length === 0) return [];
-  const { id, startDate, snapshot } = versions;
-  const frozen = await db
-    .select({ id, startDate, snapshot })
-    .from(versions)
-    .where(inArray(id, ids));
-  const lessonRows = groupBy(
+  const setups = await readSetups(db, ids);
+  const rows = groupBy(
     await db.select().from(lessons).where(inArray(lessons.versionId, ids)),
     ({ versionId }) => versionId,
   );
-  return frozen.map(version => ({
-    id: version.id,
-    startDate: found(version.startDate),
-    ...resolve(found(version.snapshot), lessonRows.get(version.id) ?? []),
-  }));
+  return setups.map(setup => {
+    const { id, startDate, days } = setup;
+    const described = describeLessons(setup, rows.get(id));
+    return {
+      id,
+      startDate,
+      days,
+      weekDays: days.map(({ weekday }) => weekday),
+      lessons: byId(described),
+      byTeacher: groupBy(described, ({ teacherId }) => teacherId),
+    };
+  });
 }
 
 // A version never changes once it is published, so no copy can go stale.

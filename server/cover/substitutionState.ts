@@ -1,7 +1,7 @@
 import type { Substitution } from '@chalkweek/contract/api/cover';
 import moment from 'moment-timezone';
 import { type Clock, schoolToday } from '../clock';
-import type { PublishedLesson } from './publishedTimetable';
+import type { PublishedLesson } from './publishedSetup';
 import type { SubstitutionRow } from './tables';
 
 type Zoned = { timezone: string };
