@@ -1,6 +1,6 @@
 import type { Setup } from '@chalkweek/contract/api/setup';
 import type { School } from '@chalkweek/contract/school';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { type Column, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { found } from '../http/refusal';
 import { schools } from '../organisations/tables';
@@ -31,6 +31,9 @@ export const SETUP_LISTS = Object.keys(SETUP_TABLES) as SetupList[];
 
 const BOOKKEEPING = ['schoolId', 'position'];
 
+const asIsoText = (instant: Column) =>
+  sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 function listAsJson<List extends SetupList>(
   list: List,
   schoolId: string,
@@ -39,7 +42,10 @@ function listAsJson<List extends SetupList>(
   const table = SETUP_TABLES[list];
   const fields = Object.entries(getTableColumns(table))
     .filter(([key]) => !hidden.includes(key))
-    .map(([key, column]) => sql`${key}::text, ${column}`);
+    .map(
+      ([key, column]) =>
+        sql`${key}::text, ${key === 'updatedAt' ? asIsoText(column) : column}`,
+    );
   const row = sql`json_build_object(${sql.join(fields, sql`, `)})`;
   return sql<Setup[List]>`(
     select coalesce(json_strip_nulls(json_agg(${row} order by ${table.position})), '[]')
