@@ -14,6 +14,7 @@ type NamedList = 'subjects' | 'classes' | 'rooms' | 'teachers';
 
 interface Props<List extends NamedList> {
   list: List;
+  header?: ReactElement;
   /** A row's second line, which is searched along with its name. */
   describe: (row: SetupRow<List>, setup: SetupIndex) => string;
   renderRow: (
@@ -26,6 +27,7 @@ interface Props<List extends NamedList> {
 /** A searchable list of one kind of row, and the form that adds or edits one. */
 export function RowsScreen<List extends NamedList>({
   list,
+  header,
   describe,
   renderRow,
   Sheet,
@@ -57,6 +59,7 @@ export function RowsScreen<List extends NamedList>({
           <>
             <SearchList
               items={rows}
+              header={header}
               nameOf={nameOf}
               textOf={row => `${row.name} ${describe(row, setup)}`}
               searchLabel={t(`setup.${words}.search`)}

@@ -1,6 +1,7 @@
 import { useWorkloads } from '../../../api/overview';
 import { ListRow } from '../../../components/lists/ListRow';
 import { linkTo } from '../../../navigation/linkTo';
+import { InviteAll } from '../../accounts/InviteAll';
 import { RowsScreen } from '../rows/RowsScreen';
 import { subjectsLine } from '../wording';
 import { TeacherSheet } from './TeacherSheet';
@@ -11,6 +12,7 @@ export default function TeachersScreen() {
   return (
     <RowsScreen
       list="teachers"
+      header={<InviteAll />}
       describe={subjectsLine}
       renderRow={(shown, { id }) => {
         const load = workloads?.byTeacher.get(id);
