@@ -3,6 +3,7 @@ import type { School } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
 import { NONE } from './bits';
 import type { Layout } from './board';
+import type { Guide } from './improve/guide';
 import { lessonsOf } from './lessons';
 import type { Unit } from './model/types';
 import { Placer } from './place/placer';
@@ -37,11 +38,14 @@ export class FirstSearch {
   private stepsInVain = 0;
   private patience: number;
 
-  constructor(private readonly search: Search) {
+  constructor(
+    private readonly search: Search,
+    private readonly guide: Guide | null = null,
+  ) {
     const { board, staffing, random, homes } = search;
     this.origin = board.save();
-    this.placer = new Placer(board, staffing, random, homes);
-    this.placer.mayRestaff = homes === null;
+    this.placer = new Placer(board, staffing, random, homes, guide);
+    this.placer.mayRestaff = !homes && !guide;
     this.patience = PATIENCE_PER_MEETING * this.placer.unplaced;
   }
 
@@ -106,7 +110,7 @@ export class FirstSearch {
     const { placer, search } = this;
     const isGentle =
       search.homes !== null && this.steps < REPAIR_STEPS_BEFORE_RESTAFFING;
-    placer.mayRestaff = !isGentle;
+    placer.mayRestaff = !isGentle && !this.guide;
     this.patience *= isGentle ? REPAIR_PATIENCE_GROWTH : PATIENCE_GROWTH;
     this.leastSinceRestart = Infinity;
     if (search.homes) returnTo(search, this.origin);

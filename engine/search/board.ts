@@ -25,6 +25,8 @@ export class Board {
   readonly busy: Int32Array;
   /** Who takes each resource's times. Stale wherever `busy` is clear. */
   private readonly holders: Uint16Array;
+  /** Hears of each meeting that is placed or lifted. */
+  onFlip: ((meeting: Meeting, start: number) => void) | null = null;
 
   constructor(readonly model: Model) {
     const { meetings, resources, roomChoices } = model;
@@ -59,8 +61,9 @@ export class Board {
   }
 
   clear(): void {
-    this.busy.fill(0);
-    this.starts.fill(NONE);
+    for (const meeting of this.model.meetings) {
+      if (this.starts[meeting.index] !== NONE) this.lift(meeting);
+    }
   }
 
   restore({ starts, rooms }: Layout): void {
@@ -85,5 +88,6 @@ export class Board {
       busy[cellOf(resource, day)] ^= span;
       holders[first] = holders[first + length - 1] = index;
     }
+    this.onFlip?.(meeting, start);
   }
 }

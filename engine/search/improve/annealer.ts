@@ -8,7 +8,7 @@ import { Relay } from './relay';
 import { Swap } from './swap';
 
 export const MOVES_PER_BATCH = 512;
-const MOVES_PER_RELAY = 16;
+const MOVES_PER_RELAY = 24;
 const DRAWS_FOR_BLAME = 3;
 const PERIODS_PER_TICKET = 4;
 

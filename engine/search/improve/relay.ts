@@ -10,12 +10,13 @@ import {
 import type { Meeting } from '../model/types';
 import { drawAllowance, type Move, type Workbench } from './move';
 
-const LONGEST_RELAY = 12;
+const LONGEST_RELAY = 20;
 const MOST_WAITING = 2;
 const FREE_STARTS_TRIED = 2;
 const TAKEN_STARTS_TRIED = 6;
 const NOISE_PER_DEGREE = 4;
-const SLACK = 3;
+const SLACK = 1;
+const SLACK_PER_DEGREE = 3;
 
 /** Times to draw from, each at most once. */
 class Bag {
@@ -44,6 +45,7 @@ export class Relay implements Move {
   private readonly free = new Bag();
   /** Where only its teachers, or only its classes, are busy. */
   private readonly halfFree = new Bag();
+  private readonly taken = new Bag();
   /** The highest penalty that this relay may end on. */
   private bound = 0;
   private noise = 0;
@@ -64,7 +66,13 @@ export class Relay implements Move {
     board.lift(first);
     for (let leg = 0; leg < LONGEST_RELAY && this.pass(waiting.pop()!); leg++) {
       if (waiting.length === 0) return trial.keep();
-      if (ledger.penalty > this.bound + holeCost * waiting.length + SLACK)
+      if (
+        ledger.penalty >
+        this.bound +
+          holeCost * waiting.length +
+          SLACK +
+          SLACK_PER_DEGREE * temperature
+      )
         break;
     }
     this.takeBack();
@@ -77,6 +85,8 @@ export class Relay implements Move {
     this.choice = NONE;
     if (!this.weigh(meeting, this.free, FREE_STARTS_TRIED)) {
       this.weigh(meeting, this.halfFree, TAKEN_STARTS_TRIED);
+      if (this.choice === NONE)
+        this.weigh(meeting, this.taken, TAKEN_STARTS_TRIED);
     }
     if (this.choice === NONE || !this.allows(meeting, this.choice))
       return false;
@@ -98,15 +108,18 @@ export class Relay implements Move {
 
   private sortStarts({ unit, length }: Meeting): void {
     const { busy, model } = this.bench.board;
-    const { uses, open, posts, resource } = unit;
+    const { uses, open, posts, resource, meetings } = unit;
     const { maxPerDay } = model.resources[resource];
-    this.free.size = this.halfFree.size = 0;
+    // Ejecting one of its own changes nothing, unless a double and a single trade days.
+    const isMixed = meetings[0].length !== meetings[meetings.length - 1].length;
+    this.free.size = this.halfFree.size = this.taken.size = 0;
     for (let day = 0; day < DAYS; day++) {
-      const own = busy[cellOf(resource, day)];
+      const own = isMixed ? 0 : busy[cellOf(resource, day)];
       if (open[day] === 0 || (own !== 0 && countBits(own) + length > maxPerDay))
         continue;
-      let teachersFree = open[day] & ~own;
-      let othersFree = teachersFree;
+      const slots = open[day] & ~own;
+      let teachersFree = slots;
+      let othersFree = slots;
       for (let u = 0; u < posts.length; u++)
         teachersFree &= ~busy[cellOf(uses[u], day)];
       for (let u = posts.length; u < uses.length; u++)
@@ -115,6 +128,10 @@ export class Relay implements Move {
       othersFree &= othersFree >> (length - 1);
       this.free.add(day, teachersFree & othersFree);
       this.halfFree.add(day, teachersFree ^ othersFree);
+      this.taken.add(
+        day,
+        slots & (slots >> (length - 1)) & ~(teachersFree | othersFree),
+      );
     }
   }
 

@@ -3,7 +3,7 @@ import { lowestOf, type Peers, type Scored } from '../peers';
 import { returnTo, type Search } from '../search';
 import { Annealer, MOVES_PER_BATCH } from './annealer';
 
-const HOT = 3;
+const HOT = 4;
 const COLD = 0.15;
 /** Where each meeting bears a heavy penalty, so does each move, and a round must start hotter. */
 const HEAT_PER_PENALTY = 6;

@@ -2,10 +2,12 @@ import { FirstSearch } from '../attempt';
 import type { Budget } from '../budget';
 import { lowestOf, type Peers, type Scored } from '../peers';
 import { returnTo, type Search } from '../search';
+import { Guide } from './guide';
 import { Rounds } from './rounds';
 
 const FIRST_MOVES_PER_MEETING = 40;
 const ROUND_GROWTH = 4;
+const FIRST_CHALLENGE = 1;
 /** A challenger takes as long as the run has so far. It needs this many times that to be left. */
 const TIME_FOR_CHALLENGER = 6;
 /** With less than this many times the time spent left, the next round is the last. */
@@ -41,10 +43,11 @@ export function runTournament(
 
   function challenger(level: number, giveUpAt: number): Scored | null {
     if (rounds.areOver) return null;
-    if (level === 0) {
-      search.board.clear();
+    if (level === FIRST_CHALLENGE) {
       const isLate = () => budget.spent > giveUpAt || budget.isOver;
-      if (!new FirstSearch(search).run(isLate)) return null;
+      const build = (guide: Guide) =>
+        new FirstSearch(search, guide).run(isLate);
+      if (!Guide.rebuild(search.board, build)) return null;
     } else {
       const leader = challenger(level - 1, giveUpAt);
       if (!leader) return null;
@@ -57,7 +60,10 @@ export function runTournament(
   for (let level = 1; !rounds.areOver; level++) {
     const { spent, left } = budget;
     const before = rounds.best.penalty;
-    const isChallenged = !search.homes && left > TIME_FOR_CHALLENGER * spent;
+    const isChallenged =
+      level > FIRST_CHALLENGE &&
+      !search.homes &&
+      left > TIME_FOR_CHALLENGER * spent;
     seatWinner(leader, isChallenged ? challenger(level - 1, 3 * spent) : null);
     const isLast = until === 'time-is-up' && left < TIME_FOR_TWO_ROUNDS * spent;
     leader = rounds.cool(isLast ? Infinity : movesAt(level), peers);

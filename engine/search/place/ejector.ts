@@ -1,5 +1,6 @@
 import { NONE } from '../bits';
 import type { Board } from '../board';
+import type { Guide } from '../improve/guide';
 import type { Meeting } from '../model/types';
 import type { Random } from '../random';
 import type { Homes } from '../repair/homes';
@@ -27,6 +28,7 @@ export class Ejector {
     private readonly board: Board,
     private readonly random: Random,
     private readonly homes: Homes | null,
+    private readonly guide: Guide | null,
   ) {
     const pressures = pressuresOf(board.model);
     this.conflicts = new Conflicts(sizesOf(board.model, pressures));
@@ -67,18 +69,20 @@ export class Ejector {
   }
 
   private cheapestStart(meeting: Meeting): number {
-    const { conflicts, obstacles } = this;
+    const { conflicts, guide, obstacles } = this;
     const { meetings } = this.board.model;
     const { victims } = obstacles;
     const { starts } = meeting;
+    const reach = guide?.reach(meeting) ?? 0;
     let best = NONE;
     let leastCost = NO_CEILING;
     let ties = 0;
     for (let i = 0; i < starts.length; i++) {
       const start = starts[i];
       const gain = this.gain(meeting, start);
-      if (!obstacles.find(meeting, start, leastCost + gain)) continue;
+      if (!obstacles.find(meeting, start, leastCost + gain + reach)) continue;
       let cost = victims.cost - gain;
+      if (guide !== null) cost += guide.cost(meeting, start, victims);
       for (let v = 0; v < victims.count; v++) {
         cost += conflicts.repeatCost(meeting, start, meetings[victims.list[v]]);
       }
@@ -102,6 +106,7 @@ export class Ejector {
   private fade(): void {
     this.conflicts.fade(KEPT_BY_FADING);
     this.holes.fade(KEPT_BY_FADING);
+    this.guide?.fade();
     this.repriceAll();
   }
 

@@ -1,5 +1,6 @@
 import { NONE } from '../bits';
 import type { Board } from '../board';
+import type { Guide } from '../improve/guide';
 import { refreshUnit } from '../model/refresh';
 import type { Meeting, Unit } from '../model/types';
 import type { Random } from '../random';
@@ -29,9 +30,10 @@ export class Placer {
     private readonly staffing: Staffing,
     private readonly random: Random,
     homes: Homes | null,
+    guide: Guide | null,
   ) {
     this.trouble = new Int32Array(board.starts.length);
-    this.ejector = new Ejector(board, random, homes);
+    this.ejector = new Ejector(board, random, homes, guide);
     this.lineUp();
   }
 
