@@ -65,6 +65,7 @@ export function WeeklyChart({
         {hint}
       </Text>
       <View
+        testID="plot"
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
