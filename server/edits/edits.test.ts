@@ -5,10 +5,11 @@ import { amended } from '@chalkweek/engine/edit/amend';
 import { reversed } from '@chalkweek/engine/edit/apply';
 import { validate } from '@chalkweek/engine/validate';
 import { expect, test } from 'vitest';
+import { changeSetup } from '../setup/changeSetup';
 import { smallSchool, smallTimetable } from '../test/smallSchool';
 import { serverForSuite } from '../test/suite';
 
-const { make } = await serverForSuite();
+const { app, make } = await serverForSuite();
 
 const lessonsOf = (id: string) =>
   smallTimetable().filter(lesson => lesson.requirementId === id);
@@ -115,6 +116,19 @@ test('a draft that the set-up has broken can be mended a step at a time', async 
   const { send, brokenRules } = await openDraft(setup);
   expect(await send(change(maths, { slotIndex: 4 }))).toBe('saved');
   expect(await brokenRules()).toEqual(['teacher-unavailable']);
+});
+
+test('an edit is judged by a set-up that changed since the last one', async () => {
+  const { school, send } = await openDraft();
+  const move = change(maths, { slotIndex: 4 });
+  expect(await send(move)).toBe('saved');
+  await app.services.db.transaction(tx =>
+    changeSetup(tx, school.schoolId, setup => {
+      setup.teachers[0].unavailable = [{ weekday: 1, slotIndex: 0 }];
+      return setup;
+    }),
+  );
+  expect(await send(reversed(move))).toMatch('422 Ada Okafor is unavailable');
 });
 
 test('a locked lesson stays until it is unlocked', async () => {

@@ -134,8 +134,8 @@ export function DayList({ day, cellAt }: { day: WeekDay; cellAt: CellAt }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  chip: { flex: 1, paddingHorizontal: 0 },
+  chips: { flexDirection: 'row', gap: 4 },
+  chip: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
   period: {
     flexDirection: 'row',
     alignItems: 'center',

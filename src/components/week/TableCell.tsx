@@ -13,6 +13,8 @@ interface Props {
   slot: Slot;
   cell: WeekCell;
   compact: boolean;
+  /** Has no room for a label or flags beside the times. */
+  narrow: boolean;
 }
 
 // A pick-up changes the ground of every cell, but few of their words.
@@ -43,21 +45,20 @@ const Title = memo(
   ),
 );
 
-export function TableCell({ compact, ...frame }: Props) {
+export function TableCell({ compact, narrow, ...frame }: Props) {
   const { slot, cell } = frame;
   const { lessons, mark, dimmed } = cell;
   const { title, detail } = summarise(lessons, compact);
   const closed = cell.unavailable && !compact ? t('grid.week.unavailable') : '';
+  const times = narrow ? spanOf(slot) : `${slot.label} · ${spanOf(slot)}`;
   const flags = <Flags {...mark} locked={cell.locked} />;
   return (
     <CellFrame {...frame} style={[styles.cell, compact && styles.compact]}>
       <Accent lessons={lessons} dimmed={dimmed} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Fine
-            text={compact ? slot.start : `${slot.label} · ${spanOf(slot)}`}
-          />
-          {!compact && flags}
+          <Fine text={compact ? slot.start : times} />
+          {!narrow && flags}
         </View>
         {lessons.length > 0 && (
           <Title
@@ -68,7 +69,7 @@ export function TableCell({ compact, ...frame }: Props) {
         )}
         <View style={styles.line}>
           {!(compact && mark) && <Fine text={detail || closed} />}
-          {compact && flags}
+          {narrow && flags}
         </View>
         {cell.note ? (
           <Text variant="small" muted tone={mark?.tone}>
@@ -91,7 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radii.sm,
   },
-  compact: { gap: 3, paddingHorizontal: 3 },
+  compact: { gap: 2, paddingLeft: 2, paddingRight: 0 },
   words: { flex: 1 },
   line: {
     flexDirection: 'row',

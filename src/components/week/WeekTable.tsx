@@ -1,13 +1,15 @@
 import { weekdayName } from '@chalkweek/contract/phrases';
 import type { Slot } from '@chalkweek/contract/school';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colours, radii, space } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colours, radii, sizes, space } from '../../theme/tokens';
 import { Text } from '../Text';
 import { rowsOf } from './days';
 import { TableCell } from './TableCell';
 import type { CellAt, WeekDay } from './types';
 import { shortDayName, spanOf } from './wording';
+
+const ROOMY_COLUMN = 160;
 
 interface Props {
   days: readonly WeekDay[];
@@ -39,13 +41,16 @@ export const WeekHead = ({ days, compact }: Omit<Props, 'cellAt'>) => (
 /** A column for each day, to stand under a `WeekHead`. */
 export function WeekTable({ days, cellAt, compact = false }: Props) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const narrow =
+    compact || (width - sizes.sidebar) / days.length < ROOMY_COLUMN;
   const dayNames = days.map(day => weekdayName(day.weekday));
   const rows = rowsOf(days);
 
   const renderSlot = (slot: Slot, column: number) =>
     slot.kind === 'break' ? (
       <Text variant="fine" muted centred numberOfLines={1}>
-        {compact ? slot.label : `${slot.label} · ${spanOf(slot)}`}
+        {narrow ? slot.label : `${slot.label} · ${spanOf(slot)}`}
       </Text>
     ) : (
       <TableCell
@@ -56,6 +61,7 @@ export function WeekTable({ days, cellAt, compact = false }: Props) {
           slot,
         )}
         compact={compact}
+        narrow={narrow}
       />
     );
 

@@ -68,7 +68,7 @@ export function OwnerPicker({ grid }: { grid: Grid }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { ...surfaces.card, maxWidth: 340 },
+  picker: { ...surfaces.card, maxWidth: 380 },
   name: {
     flex: 1,
     flexDirection: 'row',

@@ -15,25 +15,28 @@ export function CheckButton(props: Omit<CheckSheetProps, 'onClose'>) {
   const count = violations.length;
   const state =
     count > 0 ? t('grid.check.problems', { count }) : t('grid.check.valid');
+  const button = {
+    tone: count > 0 ? 'danger' : 'success',
+    icon: count > 0 ? 'alert-circle' : 'check-circle',
+    onPress: () => setOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        variant="secondary"
-        tone={count > 0 ? 'danger' : 'success'}
-        icon={count > 0 ? 'alert-circle' : 'check-circle'}
-        label={
-          isWide
-            ? `${state} · ${t('grid.check.penalty', { penalty: score.penalty })}`
-            : state
-        }
-        onPress={() => setOpen(true)}
-        style={styles.button}
-      />
+      {isWide ? (
+        <Button
+          {...button}
+          variant="secondary"
+          label={`${state} · ${t('grid.check.penalty', { penalty: score.penalty })}`}
+          style={styles.button}
+        />
+      ) : (
+        <IconButton {...button} label={state} count={count} />
+      )}
       {isOpen && <CheckSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: space.sm },
+  button: { paddingHorizontal: space.md },
 });

@@ -12,8 +12,15 @@ export type Check = ReturnType<typeof useCheck>;
 export const useCheck = ({ index, lessons }: Timetable) =>
   useMemo(() => {
     const { violations, score } = validate(index.school, lessons);
+    // Where the fault is a lesson in the tray, those that are placed are not to blame.
+    const short = new Set(
+      violations.filter(isShortfall).flatMap(found => found.lessons),
+    );
+    const awaitsTray = (found: Violation) =>
+      isShortfall(found) ||
+      (found.rule === 'doubles-missing' && short.has(found.lessons[0]));
     const faults = new Map<Lesson, Violation>();
-    for (const found of violations.filter(own => !isShortfall(own))) {
+    for (const found of violations.filter(own => !awaitsTray(own))) {
       for (const lesson of found.lessons) {
         faults.set(lesson, faults.get(lesson) ?? found);
       }
