@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { space } from '../../../theme/tokens';
 import { CheckSheet, type CheckSheetProps } from './CheckSheet';
