@@ -1,4 +1,5 @@
 import { login, setPassword } from '@chalkweek/contract/api/auth';
+import { resources } from '@chalkweek/contract/api/setup';
 import {
   inviteAllTeachers,
   inviteMember,
@@ -10,7 +11,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { changeSetup } from '../setup/changeSetup';
 import { loadSchool } from '../setup/loadSchool';
-import { inviteTeacher } from './invites';
 import {
   accountsSuite,
   membershipOf,
@@ -32,41 +32,32 @@ const teacherRow = (id, email) => ({
 
 async function newSchool() {
   const school = await make.emptySchool();
-  const { admin, orgId, params, schoolId } = school;
-  const change = (tx, next) =>
-    changeSetup(tx, schoolId, setup => ({
-      ...setup,
-      teachers: next(setup.teachers),
-    }));
+  const { admin, params, schoolId } = school;
+  const { create, list, remove, update } = resources.teachers;
+  const named = async name =>
+    (await admin.call(list, { params })).find(row => row.name === name);
+  const load = emails =>
+    db.transaction(tx =>
+      changeSetup(tx, schoolId, setup => ({
+        ...setup,
+        teachers: Object.entries(emails).map(entry => teacherRow(...entry)),
+      })),
+    );
+  await load({ ada: undefined, ben: undefined });
   return {
     ...school,
-    save: (id, email) =>
-      db.transaction(async tx => {
-        let previous;
-        await change(tx, teachers => {
-          previous = teachers.find(teacher => teacher.id === id);
-          return [
-            ...teachers.filter(teacher => teacher !== previous),
-            teacherRow(id, email),
-          ];
-        });
-        await inviteTeacher(
-          tx,
-          { id: schoolId, orgId },
-          teacherRow(id, email),
-          previous?.email,
-        );
-      }),
-    drop: id =>
-      db.transaction(tx =>
-        change(tx, teachers => teachers.filter(teacher => teacher.id !== id)),
-      ),
-    load: emails =>
-      db.transaction(tx =>
-        change(tx, () =>
-          Object.entries(emails).map(entry => teacherRow(...entry)),
-        ),
-      ),
+    async save(name, email) {
+      const { id, updatedAt } = (await named(name)) ?? {};
+      await admin.call(id ? update : create, {
+        params: { schoolId, id },
+        body: { ...teacherRow(name, email), updatedAt },
+      });
+    },
+    async drop(name) {
+      const row = await named(name);
+      if (row) await admin.call(remove, { params: { schoolId, id: row.id } });
+    },
+    load,
     inviteAll: async () =>
       (await admin.call(inviteAllTeachers, { params })).invited,
   };
@@ -100,7 +91,10 @@ test("correcting a mistyped address ends the stranger's invite", async () => {
 test.each([
   ['the address is changed', ({ save }) => save('ada', newAddress())],
   ['the address is cleared', ({ save }) => save('ada', undefined)],
-  ['an import changes the address', ({ load }) => load({ ada: newAddress() })],
+  [
+    'an import changes the address',
+    ({ load }) => load({ ada: newAddress(), ben: undefined }),
+  ],
   ['the teacher is deleted', ({ drop }) => drop('ada')],
 ])(
   'when %s, its holder is out, and stays out once it is handed on',
