@@ -6,10 +6,13 @@
 export function minimal<Item>(
   items: readonly Item[],
   enough: (kept: Item[]) => boolean,
+  mostTests = Infinity,
 ): Item[] {
+  let tests = 0;
   let kept = [...items];
   for (let stretch = kept.length; stretch > 0;) {
     for (let end = kept.length; end > 0; end -= stretch) {
+      if (tests++ === mostTests) return kept;
       const rest = [
         ...kept.slice(0, Math.max(0, end - stretch)),
         ...kept.slice(end),
@@ -36,9 +39,9 @@ export function earliestFew<Item>(
     if (enough(items.slice(0, count))) plenty = count;
     else tooFew = count;
   }
-  let tests = 0;
   return minimal(
     items.slice(0, plenty),
-    kept => kept.length > 0 && tests++ < MOST_THINNING_TESTS && enough(kept),
+    kept => kept.length > 0 && enough(kept),
+    MOST_THINNING_TESTS,
   );
 }

@@ -77,10 +77,7 @@ function poolOf(index: SchoolIndex, usable: Week, { table, ids }: Owner): Pool {
 
 const specialists = new WeakMap<SchoolIndex, Map<string, string[]>>();
 
-export function teachersOfSubject(
-  index: SchoolIndex,
-  subjectId: string,
-): string[] {
+function teachersOfSubject(index: SchoolIndex, subjectId: string): string[] {
   let bySubject = specialists.get(index);
   if (!bySubject) {
     bySubject = new Map<string, string[]>();
@@ -104,8 +101,15 @@ export function poolFinder(index: SchoolIndex, usable: Week) {
     classes: new Map<string, Pool>(),
     rooms: new Map<string, Pool>(),
   };
+  // All of a subject's requirements ask with the same long list.
+  const keys = new Map<string[], string>();
+  const keyOf = (ids: string[]) => {
+    const key = keys.get(ids) ?? [...ids].sort().join('\0');
+    keys.set(ids, key);
+    return key;
+  };
   return (table: Owner['table'], ids: string[]): Pool => {
-    const key = ids.length === 1 ? ids[0] : [...ids].sort().join('\0');
+    const key = ids.length === 1 ? ids[0] : keyOf(ids);
     let pool = known[table].get(key);
     if (!pool) {
       pool = poolOf(index, usable, { table, ids });

@@ -1,4 +1,4 @@
-import { countBits, DAYS, encodeTime, lowestBit, timeAt } from '../search/bits';
+import { DAYS, encodeTime, lowestBit, timeAt } from '../search/bits';
 import { Allotment, type Supply } from './allotment';
 import { EACH_DAY, unionOf } from './masks';
 import { sharedHours, type Contest } from './model';

@@ -2,6 +2,7 @@ export const causes = {
   likewise: '{{sentence}} The same goes for {{names}}.',
   oneSubject: '{{subject}} with {{classes}}',
   lostSlot: 'slot {{number}}',
+  slotRange: '{{first}} to {{last}}',
   fromTo: 'from {{from}} to {{to}}',
   withTeacher: '{{lesson}} with {{teacher}}',
   periods_one: '1 period',

@@ -4,7 +4,7 @@ import type { Shortage } from '../conflict';
 import { clusters } from '../clusters';
 import { EACH_DAY, total, unionOf } from '../masks';
 import { minimal } from '../minimal';
-import { sharedHours, type Contest } from '../model';
+import type { Contest } from '../model';
 import { allot, allotOnBestDays } from '../supply';
 import { periodsAlone, requirementIdsOf, type Unit } from '../units';
 import { countDoubles } from './doubles';

@@ -1,9 +1,4 @@
-import {
-  append,
-  groupBy,
-  sumBy,
-  unique,
-} from '@chalkweek/contract/collections';
+import { append, groupBy, sumBy } from '@chalkweek/contract/collections';
 import type { Requirement } from '@chalkweek/contract/school';
 import type { SchoolIndex } from '../../schoolIndex';
 import type { Conflict } from '../conflict';
@@ -59,23 +54,26 @@ export function overloadedTeachers({ index }: Model): Conflict[] {
 }
 
 /** A teacher takes a requirement whole, so only sums of whole ones can fill their spare hours. */
-function largestSum(sizes: number[], most: number) {
+function largestSum(subjects: Requirement[][], most: number) {
   const reachable = [true];
-  for (const size of sizes) {
-    for (let sum = most; sum >= size; sum--)
-      reachable[sum] ||= reachable[sum - size];
-    if (reachable[most]) break;
+  for (const rows of subjects) {
+    for (const { periodsPerWeek: size } of rows) {
+      for (let sum = most; sum >= size; sum--)
+        reachable[sum] ||= reachable[sum - size];
+      if (reachable[most]) return most;
+    }
   }
   return reachable.lastIndexOf(true);
 }
 
 export function understaffedSubjects({ index, units }: Model): Conflict[] {
   const bound = boundRequirements(index);
-  const demands = (bound.get(undefined) ?? [])
-    .map(row => ({
-      row,
-      amount: row.periodsPerWeek,
-      ids: possibleTeachers(index, row),
+  const demands = [...groupBy(bound.get(undefined) ?? [], row => row.subjectId)]
+    .map(([subjectId, rows]) => ({
+      subjectId,
+      rows,
+      amount: periodsOf(rows),
+      ids: possibleTeachers(index, rows[0]),
     }))
     .filter(demand => demand.ids.length > 0);
   if (demands.length === 0) return [];
@@ -84,9 +82,9 @@ export function understaffedSubjects({ index, units }: Model): Conflict[] {
     slotsOfKind(index, 'teaching'),
     ...units.map(unit => unit.taken),
   ]);
-  const offered = new Map<string, number[]>();
-  for (const { amount, ids } of demands)
-    ids.forEach(id => append(offered, id, amount));
+  const offered = new Map<string, Requirement[][]>();
+  for (const { rows, ids } of demands)
+    ids.forEach(id => append(offered, id, rows));
   const spare = new Map(
     index.school.teachers.map(teacher => {
       const hours = Math.min(
@@ -107,11 +105,11 @@ export function understaffedSubjects({ index, units }: Model): Conflict[] {
   return found.map(({ demands: unmet, ids, needed, room }) => ({
     kind: 'staffing',
     owner: { table: 'teachers', ids },
-    subjectIds: unique(unmet.map(({ row }) => row.subjectId)),
+    subjectIds: unmet.map(({ subjectId }) => subjectId),
     needed,
     room,
     requirementIds: [
-      ...unmet.map(({ row }) => row.id),
+      ...unmet.flatMap(({ rows }) => idsOf(rows)),
       ...ids.flatMap(id => idsOf(bound.get(id))),
     ],
     limits: ids.flatMap(id => limits.get(id) ?? []),

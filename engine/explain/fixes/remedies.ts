@@ -79,13 +79,19 @@ export function remediesFor(
     among.filter(isWanted).map(limit => easing(index, limit));
   const easeField = (among: Limit[], ...fields: Limit['field'][]) =>
     ease(among, ({ field }) => fields.includes(field));
-  // People are asked in turn, to find the one who need give least. Rooms are opened one by one.
+  // Teachers are asked in turn, to find who need give least. Rooms open one by one, and classes last.
   const openSlots = () => {
     const closures = blamed.filter(({ field }) => field === 'unavailable');
-    return inTurns([
-      ease(closures, ({ table }) => table === 'rooms').flat(),
-      ...ease(closures, ({ table }) => table !== 'rooms'),
-    ]);
+    const of = (table: Limit['table']) =>
+      ease(closures, limit => limit.table === table);
+    return [
+      ...inTurns([
+        ...of('teachers'),
+        ...of('requirements'),
+        of('rooms').flat(),
+      ]),
+      ...inTurns(of('classes')),
+    ];
   };
   const unfix = (activities: boolean) => {
     const ids = rows

@@ -30,10 +30,7 @@ const schoolOf = ({ index }: Model, units: Unit[]) =>
   subSchool(index, requirementIdsOf(units));
 
 /** The units that gave an attempt trouble, the worst first. */
-export function suspectsOf(
-  { units }: Model,
-  { hardest, unmet }: Attempt,
-): Unit[] {
+function suspectsOf({ units }: Model, { hardest, unmet }: Attempt): Unit[] {
   const unitOf = new Map(
     units.flatMap(unit => unit.members.map(({ id }) => [id, unit] as const)),
   );
@@ -140,7 +137,10 @@ export function findTangle(
     if (atOnce) return atOnce;
     const thinUntil = shareOf(effort.deadline, 0.5);
     const core = minimal(region, units => resists(units, thinUntil));
-    const atLength = prove(core, Number.MAX_SAFE_INTEGER, 0.7);
+    // Thinning can go too far, and leave a part that is only hard.
+    const atLength =
+      prove(core, Number.MAX_SAFE_INTEGER, 0.5) ??
+      prove(region, Number.MAX_SAFE_INTEGER, 0.5);
     if (atLength) return atLength;
   }
   return isPast(effort.deadline)

@@ -1,48 +1,19 @@
 import { groupBy, unique } from '@chalkweek/contract/collections';
-import { listOf, weekdayName } from '@chalkweek/contract/phrases';
-import type { Requirement, Teacher, Time } from '@chalkweek/contract/school';
+import { listOf } from '@chalkweek/contract/phrases';
+import type { Requirement, Teacher } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import type { causes } from '@chalkweek/contract/words/en/causes';
 import { namesOf } from '../../names';
-import {
-  sameTime,
-  timeKey,
-  type Closable,
-  type SchoolIndex,
-} from '../../schoolIndex';
+import { type Closable, type SchoolIndex } from '../../schoolIndex';
 import type { Edits } from '../fixes/edits';
 import { TEACHER_CAPS } from '../limits';
 import { Naming, periodsInWords } from './naming';
+import { timesDropped } from './timeWords';
 
 interface Clause {
   key: Exclude<keyof typeof causes.fix, 'addedPeriod'>;
   value?: string | number;
   old?: string | number;
-}
-
-/** "Monday P1, P2 and Friday P6" */
-function timesDropped(
-  index: SchoolIndex,
-  before: Time[] = [],
-  after: Time[] = [],
-) {
-  const dropped = before
-    .filter(time => !after.some(kept => sameTime(kept, time)))
-    .sort((a, b) => timeKey(a) - timeKey(b));
-  const days = [...groupBy(dropped, time => time.weekday)].map(
-    ([weekday, times]) =>
-      t('rules.slot', {
-        day: weekdayName(weekday),
-        label: unique(
-          times.map(
-            time =>
-              index.slotAt(time)?.label ??
-              t('causes.lostSlot', { number: time.slotIndex + 1 }),
-          ),
-        ).join(t('rules.list.separator')),
-      }),
-  );
-  return listOf(days, 'and', Infinity) || undefined;
 }
 
 const added = (before: string[] = [], after: string[] = []) =>
