@@ -3,6 +3,7 @@ import { deliverMail } from './mail/deliver';
 import { consume } from './queue/consume';
 import { bossOn } from './queue/queues';
 import { runGeneration } from './search/run';
+import { prepareThreads } from './search/threads';
 import type { Services } from './services';
 
 const MAILS_AT_ONCE = 3;
@@ -13,6 +14,7 @@ export async function startWorker(
   generate: Generate = runGeneration,
 ) {
   const { db, settings, log } = services;
+  prepareThreads(settings.generationThreads);
   const boss = bossOn(db, { migrate: false, maintenanceIntervalSeconds: 30 });
   boss.on('error', err => log.error({ err }, 'Queue maintenance failed'));
   await boss.start();

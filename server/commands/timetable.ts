@@ -1,9 +1,11 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { t } from '@chalkweek/contract/words';
+import { generate } from '@chalkweek/engine/generate';
 import { describeViolation } from '@chalkweek/engine/rules/describe';
 import { indexSchool } from '@chalkweek/engine/schoolIndex';
 import { validate } from '@chalkweek/engine/validate';
-import { runGeneration } from '../search/run';
+import { bestResult } from '../search/bestResult';
+import { runGeneration, type RunOptions } from '../search/run';
 import { readLessons, readSchool, UnreadableFile } from './timetableFiles';
 
 const BROKEN_RULES = 1;
@@ -33,11 +35,18 @@ async function printTimetable(
   path: string,
   { firstValid, from, ...budget }: GenerateFlags,
 ) {
-  const result = await runGeneration(readSchool(path), {
+  const school = readSchool(path);
+  const lessons = from ? readLessons(from) : undefined;
+  const options: RunOptions = {
     ...budget,
     until: firstValid ? 'first-valid' : 'time-is-up',
-    start: from ? { mode: 'repair', lessons: readLessons(from) } : undefined,
-  });
+    start: lessons && { mode: 'repair', lessons },
+  };
+  // Nothing else needs this thread, and starting another takes longer than most searches.
+  const result =
+    options.threads === 1
+      ? bestResult(school, [generate(school, options)], lessons)
+      : await runGeneration(school, options);
   console.log(JSON.stringify(result));
 }
 

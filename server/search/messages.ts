@@ -9,8 +9,8 @@ export interface ThreadTask extends Omit<GenerateOptions, 'seconds'> {
   reportsProgress: boolean;
   /** Shared memory, since a searching thread reads no messages. Set to 1 to stop it. */
   stop: Int32Array;
-  /** The name of the channel on which the run's threads swap timetables, if they do. */
-  channel?: string;
+  /** Where the run's threads swap timetables, if they do. */
+  channelName?: string;
 }
 
 export type ThreadMessage =

@@ -1,12 +1,11 @@
 import {
-  BroadcastChannel,
+  type BroadcastChannel,
   type MessagePort,
   receiveMessageOnPort,
 } from 'node:worker_threads';
 import type { Peers, Scored } from '@chalkweek/engine/search/peers';
 
-export function peersOn(name: string): Peers {
-  const channel = new BroadcastChannel(name).unref();
+export function peersOn(channel: BroadcastChannel): Peers {
   // Node reads a BroadcastChannel here too, though its types do not say so.
   const next = () => receiveMessageOnPort(channel as unknown as MessagePort);
   return {

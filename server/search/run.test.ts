@@ -24,7 +24,9 @@ test('two threads report ever lower penalties, and end on the best when stopped'
 });
 
 test('a thread receives what the others send, once, and not its own', () => {
-  const [one, other] = [peersOn('run'), peersOn('run')];
+  const [one, other] = [1, 2].map(() =>
+    peersOn(new BroadcastChannel('run').unref()),
+  );
   const timetable = { layout: { starts: Int32Array.of(3, 1) }, penalty: 5 };
   one.send(timetable);
   expect(one.receive()).toEqual([]);

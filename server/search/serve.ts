@@ -1,27 +1,32 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { BroadcastChannel, parentPort } from 'node:worker_threads';
 import { generate } from '@chalkweek/engine/generate';
 import type { ThreadMessage, ThreadTask } from './messages';
 import { peersOn } from './peers';
 
-const {
+const send = (message: ThreadMessage) => parentPort?.postMessage(message);
+
+function serve({
   school,
   endsAt,
   reportsProgress,
   stop,
-  channel,
+  channelName,
   ...options
-}: ThreadTask = workerData;
-const send = (message: ThreadMessage) => parentPort?.postMessage(message);
+}: ThreadTask) {
+  const channel = channelName ? new BroadcastChannel(channelName) : undefined;
+  const outcome = generate(
+    school,
+    { ...options, seconds: (endsAt - Date.now()) / 1000 },
+    {
+      isCancelled: () => Atomics.load(stop, 0) === 1,
+      peers: channel && peersOn(channel),
+      onTimetable: reportsProgress
+        ? lessons => send({ type: 'timetable', lessons })
+        : undefined,
+    },
+  );
+  channel?.close();
+  send({ type: 'done', outcome });
+}
 
-const outcome = generate(
-  school,
-  { ...options, seconds: (endsAt - Date.now()) / 1000 },
-  {
-    isCancelled: () => Atomics.load(stop, 0) === 1,
-    peers: channel ? peersOn(channel) : undefined,
-    onTimetable: reportsProgress
-      ? lessons => send({ type: 'timetable', lessons })
-      : undefined,
-  },
-);
-send({ type: 'done', outcome });
+parentPort?.on('message', serve);
