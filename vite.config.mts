@@ -78,6 +78,8 @@ export default defineConfig(({ mode }) => {
   const define = {
     __DEV__: String(mode !== 'production'),
     global: 'globalThis',
+    // Reanimated reads this as it loads, and a browser has no `process`.
+    'process.env.JEST_WORKER_ID': 'undefined',
   };
   return {
     root: inProject('web'),
