@@ -2,12 +2,7 @@ import {
   exportSchoolFile,
   importSchoolFile,
 } from '@chalkweek/contract/api/schoolFile';
-import { useSchoolId } from '../session/useSession';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
-
-export const useSchoolFile = () =>
-  useApiQuery(exportSchoolFile, { params: { schoolId: useSchoolId() } });
 
 export const useImportSchoolFile = () => useApiMutation(importSchoolFile);
 

@@ -32,6 +32,7 @@ export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
   const { top } = useSafeAreaInsets();
   const { name, openMenu, goBack, Bell } = useScreenInfo();
   const isWide = useIsWide();
+  const heading = title ?? (name && t(`common.screens.${name}`));
   return (
     <Row
       style={[
@@ -55,8 +56,12 @@ export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
         />
       )}
       <Column grow gap="none">
-        <Text variant="title" level={1} numberOfLines={2}>
-          {title ?? (name && t(`common.screens.${name}`))}
+        <Text
+          variant="title"
+          level={1}
+          numberOfLines={heading?.includes(' ') ? 2 : 1}
+        >
+          {heading}
         </Text>
         {subtitle ? (
           <Text variant="caption" muted numberOfLines={1}>

@@ -1,6 +1,5 @@
-import type { School } from '@chalkweek/contract/school';
 import { useTranslation } from 'react-i18next';
-import { useSchoolFile } from '../../api/schoolFile';
+import { type SetupIndex, useSetup } from '../../api/setup';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/screen/Page';
@@ -13,13 +12,13 @@ import { openScreen } from '../../navigation/navigationRef';
 /** Before the first version: the empty week with its times, once it has any. */
 export function NoTimetable({ isAdmin }: { isAdmin: boolean }) {
   const { t } = useTranslation();
-  const setup = useSchoolFile();
+  const setup = useSetup();
   const generate = {
     label: t('grid.empty.generate'),
     onPress: () => openScreen('Generate'),
   };
 
-  function renderWeek(school: School) {
+  function renderWeek({ school }: SetupIndex) {
     const days = daysOf(school);
     return days.some(day => day.slots.length > 0) ? (
       <>
