@@ -97,6 +97,28 @@ test("acceptance 11: a teacher cannot open another teacher's schedule", async ({
   expect((await hill.ben.send(getSchedule, { params })).statusCode).toBe(403);
 });
 
+test('leave recorded from Teacher Detail is listed there, and needs no cover on a closed date', async ({
+  openAs,
+  hill,
+}) => {
+  const admin = await openAs(hill.admin, '/teachers/ada');
+  await button(admin, 'Record leave').click();
+  await admin.getByRole('textbox', { name: 'Reason' }).fill('Course');
+  await button(admin, 'Save').click();
+  await expect(button(admin, /^Suggest/)).toHaveCount(4);
+
+  await admin.getByRole('radio', { name: 'Leave' }).click();
+  await button(admin, 'Add dates').click();
+  await button(admin, 'Save').click();
+  await expect(button(admin, 'Reopen Mon 7 Jan 2030')).toBeVisible();
+  await admin.getByRole('radio', { name: 'By day' }).click();
+  await expect(admin.getByText('The school is closed')).toBeVisible();
+  await expect(button(admin, /^Suggest/)).toHaveCount(0);
+
+  await admin.goto('/teachers/ada');
+  await expect(admin.getByText('Leave · Course')).toBeVisible();
+});
+
 test.describe('on phones in another time zone', () => {
   test.use({ viewport: PHONE, timezoneId: 'Pacific/Honolulu' });
 

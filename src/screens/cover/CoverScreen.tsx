@@ -41,10 +41,11 @@ export default function CoverScreen() {
   const leave = useLeaveList();
   const linked = useSubstitution(params.substitutionId).data;
   const current = useCoverDay();
-  const today = useToday(current.data?.today);
+  const today = useToday(current.data);
   const picked =
     plausibleDateSchema.safeParse(params.date).data ?? linked?.date;
   const date = picked ?? today;
+  // Yesterday's copy of "today" must not stand in for this date.
   const day = useCoverDay(
     date === (current.data?.date ?? today) ? undefined : date,
   );
@@ -120,7 +121,7 @@ export default function CoverScreen() {
         />
       )}
       {params.action === 'record' &&
-        (current.isFetchedAfterMount || !current.isFetching) && (
+        (current.isFetched || !current.isLoading) && (
           <RecordLeaveSheet
             teacherId={params.teacherId}
             date={date}

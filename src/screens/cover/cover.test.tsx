@@ -3,14 +3,16 @@ import {
   getCoverDay,
   suggestSubstitutes,
 } from '@chalkweek/contract/api/cover';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { listWorkloads } from '@chalkweek/contract/api/overview';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryApi } from '../../../dev/app/memoryApi';
+import { openScreen } from '../../navigation/navigationRef';
 import { renderApp } from '../../test/renderApp';
 import { DUTY } from '../teacher/test/teacherApi';
 
 const { date, lessonId, lesson } = DUTY;
 
-async function openSuggestions(candidates) {
+function mondayApi() {
   const api = createMemoryApi();
   api.answer(getCoverDay, () => ({
     date,
@@ -26,6 +28,11 @@ async function openSuggestions(candidates) {
       },
     ],
   }));
+  return api;
+}
+
+async function openSuggestions(candidates) {
+  const api = mondayApi();
   api.answer(suggestSubstitutes, () => candidates);
   await renderApp({ api, path: '/cover?date=nonsense' });
   fireEvent.press(await screen.findByRole('button', { name: /^Suggest/ }));
@@ -59,4 +66,19 @@ test('a suggestion says why, and a refused assignment gives the reason', async (
     await screen.findByText('That teacher is not free.'),
   ).toBeOnTheScreen();
   expect(await screen.findByText('75.2')).toBeOnTheScreen();
+});
+
+test('in an app left open overnight, new leave starts on the new day', async () => {
+  jest.setSystemTime(new Date(`${date}T17:00:00Z`));
+  const api = mondayApi();
+  api.answer(listWorkloads, () => ({ isPublished: true, teachers: [] }));
+  await renderApp({ api, path: '/cover' });
+  await screen.findByText('9A Art');
+
+  api.slow(getCoverDay, 10_000);
+  jest.setSystemTime(new Date('2030-01-08T07:30:00Z'));
+  await act(async () => openScreen('Cover', { action: 'record' }));
+  expect(
+    await screen.findByLabelText('First day: Tue 8 Jan 2030'),
+  ).toBeOnTheScreen();
 });

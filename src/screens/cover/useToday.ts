@@ -1,19 +1,26 @@
-import { useEffect, useState } from 'react';
+import { addDays, daysBetween } from '@chalkweek/contract/calendar';
+import { useQueryClient } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { POLL_MS } from '../../api/client/queryClient';
-import { useOnline } from '../../hooks/useOnline';
 import { useMembership } from '../../session/useSession';
 import { todayIn } from '../../utils/dates';
 
-/** The school's date as the server gave it or, with no connection, by the device's clock in the school's zone. */
-export function useToday(lastSynced: string | undefined) {
+function onEachTick(check: () => void) {
+  const timer = setInterval(check, POLL_MS);
+  return () => clearInterval(timer);
+}
+
+/** The school's date: the one in a reply, plus the days that have passed there since it was synced. */
+export function useToday(reply: { today: string } | undefined) {
   const timezone = useMembership().timezone ?? 'UTC';
-  const isOnline = useOnline();
-  const [byDevice, setByDevice] = useState(() => todayIn(timezone));
-  useEffect(() => {
-    const timer = setInterval(() => setByDevice(todayIn(timezone)), POLL_MS);
-    return () => clearInterval(timer);
-  }, [timezone]);
-  return lastSynced && (isOnline || lastSynced > byDevice)
-    ? lastSynced
-    : byDevice;
+  const cache = useQueryClient().getQueryCache();
+  return useSyncExternalStore(onEachTick, () => {
+    // Read from the cache, since following `dataUpdatedAt` would redraw the screen on every poll.
+    const kept = cache.getAll().find(({ state }) => state.data === reply);
+    if (!reply || !kept) {
+      return reply?.today ?? todayIn(timezone);
+    }
+    const syncedOn = todayIn(timezone, new Date(kept.state.dataUpdatedAt));
+    return addDays(reply.today, daysBetween(syncedOn, todayIn(timezone)));
+  });
 }

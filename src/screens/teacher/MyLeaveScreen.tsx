@@ -20,7 +20,7 @@ export default function MyLeaveScreen() {
   const { t } = useTranslation();
   const [{ leaveId, action }, setParams] = useScreenParams<'MyLeave'>();
   const query = useSchedule();
-  const today = useToday(query.data?.today);
+  const today = useToday(query.data);
   const queued = useStore(useLeaveQueue().requests);
   const request = {
     icon: 'plus',

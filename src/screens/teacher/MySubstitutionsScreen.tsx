@@ -14,7 +14,7 @@ import { DUTY_GROUPS, groupOfDuty } from './dutyGroups';
 function Duties({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();
   const [{ substitutionId }] = useScreenParams<'MySubstitutions'>();
-  const today = useToday(schedule.today);
+  const today = useToday(schedule);
   const { duties } = schedule;
   if (duties.length === 0) {
     return (

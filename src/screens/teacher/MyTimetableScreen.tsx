@@ -16,7 +16,7 @@ import { OwnTimetable } from './OwnTimetable';
 function MyTimetable({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();
   const [params, setParams] = useScreenParams<'MyTimetable'>();
-  const today = useToday(schedule.today);
+  const today = useToday(schedule);
   const { timetables, duties } = schedule;
   if (timetables.length === 0) {
     return (
