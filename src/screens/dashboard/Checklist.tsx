@@ -94,7 +94,9 @@ export function Checklist({ counts }: Pick<Overview, 'counts'>) {
       />
       <Column gap="none">{STEPS.map(renderStep)}</Column>
       <Divider />
-      <Imports isEmpty={done === 0} />
+      <Imports
+        isEmpty={counts.subjects + counts.classes + counts.teachers === 0}
+      />
     </Card>
   );
 }

@@ -60,7 +60,7 @@ function PrintChoices({
         presorted
         label={t(`versions.print.views.${kind}`)}
         placeholder={t(`versions.print.all.${kind}`)}
-        hint={t('versions.print.allHint')}
+        hint={ids.length === 0 ? t('versions.print.allHint') : undefined}
         options={owners.map(({ id, name }) => ({ value: id, label: name }))}
         value={ids}
         onChange={setIds}
@@ -75,7 +75,7 @@ function PrintChoices({
       {ids.length > 0 && (
         <Button
           variant="text"
-          label={t(`versions.print.all.${kind}`)}
+          label={t('versions.print.chooseAll')}
           onPress={() => setIds([])}
         />
       )}

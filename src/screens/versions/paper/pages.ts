@@ -15,9 +15,9 @@ const TABLES = {
   teacher: 'teachers',
   room: 'rooms',
 } as const;
-export type OwnerKind = keyof typeof TABLES;
+type OwnerKind = keyof typeof TABLES;
 
-export interface Period {
+interface Period {
   label: string;
   times: string;
 }
