@@ -1,11 +1,15 @@
 import { listOf } from '@chalkweek/contract/phrases';
-import type { Requirement, Teacher } from '@chalkweek/contract/school';
+import type {
+  Requirement,
+  Teacher,
+  Template,
+} from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { generate } from '@chalkweek/contract/words/en/generate';
 import type { Names } from './names';
 
 type Field = keyof typeof generate.change.fields;
-type Row = Partial<Teacher & Requirement>;
+type Row = Partial<Teacher & Requirement & Template>;
 
 const FIELDS = Object.keys(generate.change.fields) as Field[];
 const MOST_ITEMS = 12;
@@ -15,6 +19,10 @@ function inWords(names: Names, row: Row, field: Field): string | string[] {
     case 'unavailable':
     case 'fixedSlots':
       return (row[field] ?? []).map(names.slot);
+    case 'slots':
+      return (row.slots ?? []).map(slot =>
+        t(`generate.change.slot.${slot.kind}`, slot),
+      );
     case 'subjectIds':
       return (row.subjectIds ?? []).map(names.subject);
     case 'roomIds':

@@ -130,8 +130,13 @@ export const generate = {
     none: 'none',
     yes: 'yes',
     no: 'no',
+    slot: {
+      teaching: '{{label}} ({{start}}–{{end}})',
+      break: '{{label}} (a break, {{start}}–{{end}})',
+      activity: '{{label}} (an activity, {{start}}–{{end}})',
+    },
     fields: {
-      email: 'E-mail',
+      slots: 'Periods',
       unavailable: 'Unavailable times',
       maxPeriodsPerWeek: 'Most periods a week',
       maxPeriodsPerDay: 'Most periods a day',

@@ -11,6 +11,7 @@ import {
   courseKey,
   type SchoolIndex,
   weekOf,
+  teachingDays,
 } from '@chalkweek/engine/schoolIndex';
 import type { Problem } from '../problems';
 import type { Wish } from './directory';
@@ -26,7 +27,7 @@ export interface Edit {
 
 /** An edit for each row that adds or changes something, in the sheet's order. */
 export function editsFor(school: School, wishes: Wish[], problems: Problem[]) {
-  const teachingDays = weekOf(school).length || school.weekDays.length;
+  const days = teachingDays(weekOf(school)) || school.weekDays.length;
   const courses = groupBy(school.requirements, courseKey);
   const limit = SHEET_LIMITS.rowsPerCourse;
   const edits: Edit[] = [];
@@ -40,7 +41,7 @@ export function editsFor(school: School, wishes: Wish[], problems: Problem[]) {
     for (const wish of own) {
       const before = matches.get(wish);
       if (!before || !isGranted(wish, before))
-        edits.push({ wish, before, after: grant(wish, before, teachingDays) });
+        edits.push({ wish, before, after: grant(wish, before, days) });
     }
   }
   return edits.sort((a, b) => a.wish.row - b.wish.row);

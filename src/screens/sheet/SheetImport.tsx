@@ -2,7 +2,7 @@ import type { SheetPreview } from '@chalkweek/contract/api/sheet';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { Sheet } from '../../components/overlays/Sheet';
 import { InviteAll } from '../accounts/InviteAll';
 import { ColumnGuide } from './ColumnGuide';
@@ -32,7 +32,12 @@ export function SheetImport({ onClose }: { onClose: () => void }) {
     }
     if (chosen) {
       const Body = chosen.preview.problemCount > 0 ? Problems : Preview;
-      return <Body {...chosen.preview} />;
+      return (
+        // It may hold no control, and a keyboard must still be able to scroll it.
+        <Column gap="md" role="region" aria-label={chosen.name} tabIndex={0}>
+          <Body {...chosen.preview} />
+        </Column>
+      );
     }
     return <ColumnGuide />;
   }

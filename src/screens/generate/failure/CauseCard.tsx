@@ -42,7 +42,9 @@ export function CauseCard({ label, cause, jobId, causeIndex }: Props) {
       )}
       {fixes.map((fix, position) => (
         <Line key={position} style={styles.fix}>
-          <Text grow={isWide}>{fix.message}</Text>
+          <Text grow={isWide} numberOfLines={4}>
+            {fix.message}
+          </Text>
           <Button
             variant={position === 0 ? 'primary' : 'secondary'}
             label={t('generate.failure.apply')}

@@ -1,33 +1,48 @@
 import { groupBy } from '@chalkweek/contract/collections';
 import type { Change, Fix } from '@chalkweek/contract/report';
-import type { School } from '@chalkweek/contract/school';
 import { applyChanges } from '@chalkweek/engine/changes';
 import { describeChange } from '@chalkweek/engine/describeChange';
 import { namesOf } from '@chalkweek/engine/names';
-import { indexSchool } from '@chalkweek/engine/schoolIndex';
+import type { SchoolIndex } from '@chalkweek/engine/schoolIndex';
 import { useTranslation } from 'react-i18next';
-import { useSchoolFile } from '../../../api/schoolFile';
+import { useSetup } from '../../../api/setup';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
+import { FirstFew } from '../../../components/lists/FirstFew';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Loaded } from '../../../components/states/Loaded';
 import { Skeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/Text';
 
-function changedRows(school: School, changes: Change[]) {
-  const names = namesOf(indexSchool(school));
-  const changed = applyChanges(school, changes);
+function ChangedRows({
+  index,
+  changes,
+}: {
+  index: SchoolIndex;
+  changes: Change[];
+}) {
+  const names = namesOf(index);
+  const changed = applyChanges(index.school, changes);
   const byRow = groupBy(changes, ({ table, id }) => `${table} ${id}`);
-  return [...byRow].flatMap(([key, [{ table, id }]]) => {
-    const before = school[table].find(row => row.id === id);
-    const after = changed[table].find(row => row.id === id);
-    if (!before || !after) {
-      return [];
-    }
-    const name = 'name' in before ? before.name : names.requirement(id);
-    return { key, name, lines: describeChange(names, before, after) };
-  });
+  return (
+    <FirstFew items={[...byRow.values()]} few={6}>
+      {([{ table, id }]) => {
+        const before = index.school[table].find(row => row.id === id);
+        const after = changed[table].find(row => row.id === id);
+        return (
+          before &&
+          after && (
+            <ListRow
+              icon="pencil-outline"
+              title={'name' in before ? before.name : names.requirement(id)}
+              subtitle={describeChange(names, before, after).join('\n')}
+            />
+          )
+        );
+      }}
+    </FirstFew>
+  );
 }
 
 interface Props {
@@ -40,7 +55,7 @@ interface Props {
 /** Shows, field by field, what a fix would do to the set-up. */
 export function FixSheet({ fix, busy, onApply, onClose }: Props) {
   const { t } = useTranslation();
-  const setup = useSchoolFile();
+  const setup = useSetup();
   return (
     <Sheet
       title={t('generate.failure.reviewTitle')}
@@ -63,16 +78,7 @@ export function FixSheet({ fix, busy, onApply, onClose }: Props) {
     >
       <Text>{fix.message}</Text>
       <Loaded query={setup} skeleton={<Skeleton rows={1} />}>
-        {school =>
-          changedRows(school, fix.changes).map(({ key, name, lines }) => (
-            <ListRow
-              key={key}
-              icon="pencil-outline"
-              title={name}
-              subtitle={lines.join('\n')}
-            />
-          ))
-        }
+        {index => <ChangedRows index={index} changes={fix.changes} />}
       </Loaded>
     </Sheet>
   );
