@@ -3,12 +3,14 @@ import { LIMITS } from './limits';
 import {
   classSchema,
   idSchema,
+  type Requirement,
   requirementSchema,
   roomSchema,
   slotSchema,
   subjectSchema,
   teacherSchema,
   templateSchema,
+  type Time,
   weekdaySchema,
 } from './school';
 import {
@@ -45,6 +47,24 @@ export const classForm = classSchema
   .omit(NO_ID)
   .superRefine(refineWith(combinationProblems));
 
+function fixedSlotProblems({
+  periodsPerWeek: count,
+  fixedSlots = [],
+  unavailable = [],
+}: Pick<Requirement, 'periodsPerWeek' | 'fixedSlots' | 'unavailable'>) {
+  const path = ['fixedSlots'];
+  if (fixedSlots.length > count)
+    return [{ path, message: t('setup.refused.tooManyFixed', { count }) }];
+  const isClosed = (time: Time) =>
+    unavailable.some(
+      ({ weekday, slotIndex }) =>
+        weekday === time.weekday && slotIndex === time.slotIndex,
+    );
+  return fixedSlots.some(isClosed)
+    ? [{ path, message: t('setup.refused.fixedButUnavailable') }]
+    : [];
+}
+
 export const requirementForm = requirementSchema
   .omit({ ...NO_ID, blockId: true })
   .partial({ maxPerDay: true })
@@ -61,7 +81,8 @@ export const requirementForm = requirementSchema
         allowDouble: true,
       }),
     ),
-  );
+  )
+  .superRefine(refineWith(fixedSlotProblems));
 
 export type TemplateForm = z.infer<typeof templateForm>;
 export type RequirementForm = z.infer<typeof requirementForm>;

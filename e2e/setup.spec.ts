@@ -171,3 +171,27 @@ test('every field of a requirement can be set, and the class’s load follows th
   expect(requirements[0].unavailable).toHaveLength(5);
   expect(requirements[0].teacherId).toBeUndefined();
 });
+
+test('a list is typed straight in with Enter, and a refusal keeps what was typed', async ({
+  school,
+  openAs,
+}) => {
+  const page = await openAs(school.admin, '/rooms');
+  const { box, press } = setupSteps(page);
+  await press('Add room');
+  for (const name of ['Gym', 'Studio', 'gym']) {
+    await expect(box('Name')).toHaveValue('');
+    await expect(box('Name')).toBeFocused();
+    await page.keyboard.type(`${name}\n`);
+  }
+  await expect(page.getByText('“Gym” exists already')).toBeVisible();
+  await expect(box('Name')).toHaveValue('gym');
+
+  await page.goto('/rooms?edit=lab');
+  await press('Delete');
+  await expect(page.getByText('Delete Laboratory?')).toBeVisible();
+  await press('Delete');
+  await expect(
+    page.getByText('used by 9A Science and 9B Science'),
+  ).toBeVisible();
+});

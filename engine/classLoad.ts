@@ -2,9 +2,6 @@ import { append, sumBy } from '@chalkweek/contract/collections';
 import type { ClassGroup, Requirement } from '@chalkweek/contract/school';
 import { type SchoolIndex, timeKey } from './schoolIndex';
 
-export const teachingDays = ({ week }: SchoolIndex) =>
-  week.filter(day => day.slots.some(slot => slot.kind === 'teaching')).length;
-
 /** Each class's own requirements, and those of the combinations that link it. */
 export function requirementsByClass(index: SchoolIndex) {
   const byClass = new Map<string, Requirement[]>();

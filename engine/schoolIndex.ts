@@ -61,6 +61,9 @@ export function weekOf(
     .sort((a, b) => a.weekday - b.weekday);
 }
 
+export const teachingDays = (week: Day[]) =>
+  week.filter(day => day.slots.some(slot => slot.kind === 'teaching')).length;
+
 export const courseKey = ({
   classId,
   subjectId,

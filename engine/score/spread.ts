@@ -2,6 +2,7 @@ import { groupBy, sumBy, unique } from '@chalkweek/contract/collections';
 import type { Requirement } from '@chalkweek/contract/school';
 import type { Bookings } from '../bookings';
 import type { Share } from './share';
+import { teachingDays } from '../schoolIndex';
 
 function oncePerBlock(course: Requirement[]) {
   if (course.length === 1) return course;
@@ -26,11 +27,9 @@ function shareOutCourses(
 }
 
 export function missedDays(bookings: Bookings) {
-  const teachingDays = bookings.index.week.filter(day =>
-    day.slots.some(slot => slot.kind === 'teaching'),
-  ).length;
+  const days = teachingDays(bookings.index.week);
   return shareOutCourses(bookings, (meetings, weekdays) =>
-    Math.max(0, Math.min(meetings, teachingDays) - weekdays.length),
+    Math.max(0, Math.min(meetings, days) - weekdays.length),
   );
 }
 

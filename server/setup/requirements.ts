@@ -6,12 +6,12 @@ import type { Requirement, School } from '@chalkweek/contract/school';
 import { blockProblems } from '@chalkweek/contract/schoolFile/rowChecks';
 import type { RequirementForm } from '@chalkweek/contract/setupForms';
 import { t } from '@chalkweek/contract/words';
-import { teachingDays } from '@chalkweek/engine/classLoad';
 import { namesOf } from '@chalkweek/engine/names';
 import {
   courseKey,
   indexSchool,
   type SchoolIndex,
+  teachingDays,
 } from '@chalkweek/engine/schoolIndex';
 import { found, invalid } from '../http/refusal';
 import { upsert } from './rows';
@@ -30,7 +30,11 @@ function withDefaults(
   }
   const maxPerDay =
     given.maxPerDay ??
-    defaultMaxPerDay(given.periodsPerWeek, teachingDays(index), allowDouble);
+    defaultMaxPerDay(
+      given.periodsPerWeek,
+      teachingDays(index.week),
+      allowDouble,
+    );
   return { ...given, id, maxPerDay, ...(allowDouble && { allowDouble }) };
 }
 

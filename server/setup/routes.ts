@@ -16,7 +16,7 @@ import { route } from '../http/route';
 import { editSetup } from './changeSetup';
 import { loadSetup } from './loadSchool';
 import { copiesOf, withRequirement } from './requirements';
-import { refuseStale, stampOf, withNamedRow } from './rows';
+import { refuseStale, stampOf, withClass, withNamedRow } from './rows';
 import { withDayAssigned, withTemplate } from './timings';
 import { refuseIfUsed } from './uses';
 
@@ -90,9 +90,7 @@ export function setupRoutes(app: FastifyInstance) {
   resourceRoutes(app, resources.rooms, (school, id, form) =>
     withNamedRow(school, 'rooms', { ...form, id }),
   );
-  resourceRoutes(app, resources.classes, (school, id, form) =>
-    withNamedRow(school, 'classes', { ...form, id }),
-  );
+  resourceRoutes(app, resources.classes, withClass);
   resourceRoutes(
     app,
     resources.teachers,

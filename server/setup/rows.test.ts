@@ -10,6 +10,7 @@ import { NEW_ROWS } from './test/newRows';
 
 const { make, db, clock } = await serverForSuite();
 const school = async () => editing(await make.school());
+const firstSlotOn = weekday => ({ weekday, slotIndex: 0 });
 
 test.each(ROW_LISTS)('%s can be added, listed and deleted', async list => {
   const { add, remove, row, admin, params } = await school();
@@ -43,6 +44,12 @@ test.each([
   ['teachers', { subjectIds: ['latin'] }, 'subjectIds.0'],
   ['requirements', { teacherId: 'nobody' }, 'teacherId'],
   ['requirements', { allowDouble: true, maxPerDay: 1 }, 'maxPerDay'],
+  ['requirements', { fixedSlots: [1, 2, 3].map(firstSlotOn) }, 'fixedSlots'],
+  [
+    'requirements',
+    { fixedSlots: [firstSlotOn(1)], unavailable: [firstSlotOn(1)] },
+    'fixedSlots',
+  ],
   ['requirements', { doublesPerWeek: 2 }, 'doublesPerWeek'],
   ['requirements', { runsWith: ['9b-english'] }, 'periodsPerWeek'],
 ])('%s: %j is refused at %s', async (list, fault, field) => {
@@ -138,4 +145,24 @@ test('a new address is invited, and one that a colleague has saves nothing', asy
     (await edit('teachers', 't2', { email })).json().fields,
   ).toHaveProperty('email');
   expect(await row('teachers', 't2')).not.toHaveProperty('email');
+});
+
+test('a combination never links another, whichever is made first', async () => {
+  const { add, edit } = await school();
+  const combining = (...linkedClassIds) => ({
+    stage: '',
+    isCombination: true,
+    linkedClassIds,
+  });
+  const band = (
+    await add('classes', { name: 'Band', ...combining('9a', '9b') })
+  ).json();
+  const other = (await add('classes', NEW_ROWS.classes)).json();
+  const nested = await add('classes', {
+    name: 'Choir',
+    ...combining(band.id, other.id),
+  });
+  expect(nested.json().reason).toMatch(/^Band is a combination/);
+  const turned = await edit('classes', '9a', combining('9b', other.id));
+  expect(turned.json().fields.isCombination).toMatch(/^Band links this class/);
 });

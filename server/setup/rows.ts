@@ -1,5 +1,5 @@
 import type { RowList } from '@chalkweek/contract/api/setup';
-import type { School } from '@chalkweek/contract/school';
+import type { ClassGroup, School } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
@@ -49,4 +49,19 @@ export function withNamedRow<List extends Exclude<RowList, 'requirements'>>(
     throw invalid(name, { name });
   }
   return { ...school, [list]: upsert(rows, row) };
+}
+
+export function withClass(
+  school: School,
+  id: string,
+  form: Omit<ClassGroup, 'id'>,
+) {
+  const linking = school.classes.find(row => row.linkedClassIds?.includes(id));
+  if (form.isCombination && linking) {
+    const isCombination = t('setup.refused.linkedAlready', {
+      name: linking.name,
+    });
+    throw invalid(isCombination, { isCombination });
+  }
+  return withNamedRow(school, 'classes', { ...form, id });
 }

@@ -8,6 +8,10 @@ export const setup = {
   refused: {
     nameTaken: '“{{name}}” exists already. Choose another name.',
     choiceGone: 'One of these has been deleted. Choose again.',
+    tooManyFixed: 'Fix at most {{count}}: one for each period of the week.',
+    fixedButUnavailable: 'A slot cannot be both fixed and unavailable.',
+    linkedAlready:
+      '{{name}} links this class, so it cannot become a combination itself.',
     inUse: 'This cannot be deleted while it is used by {{uses}}.',
     version: 'published version {{number}}',
     covers_one: '1 coming substitution',

@@ -98,9 +98,7 @@ export function OwnerLists<
     <SearchList
       key={chosen.id}
       items={rows}
-      nameOf={({ id }) =>
-        table === 'classes' ? names.subjectOf(id) : names.requirement(id)
-      }
+      nameOf={({ id }) => names.requirement(id)}
       header={
         <>
           <Row>

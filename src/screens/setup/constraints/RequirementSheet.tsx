@@ -1,8 +1,8 @@
 import { resources, type SetupRow } from '@chalkweek/contract/api/setup';
 import { defaultMaxPerDay } from '@chalkweek/contract/defaults';
 import type { RequirementForm } from '@chalkweek/contract/setupForms';
-import { teachingDays } from '@chalkweek/engine/classLoad';
 import { namesOf } from '@chalkweek/engine/names';
+import { teachingDays } from '@chalkweek/engine/schoolIndex';
 import { useTranslation } from 'react-i18next';
 import { MoreOptions } from '../../../components/fields/MoreOptions';
 import {
@@ -31,7 +31,7 @@ export function RequirementSheet({ setup, row, preset, onClose }: Props) {
   const names = namesOf(setup);
   const flagsOf = useFlags();
   const usualMaximum = ({ periodsPerWeek, allowDouble }: RequirementForm) =>
-    defaultMaxPerDay(periodsPerWeek || 1, teachingDays(setup), allowDouble);
+    defaultMaxPerDay(periodsPerWeek || 1, teachingDays(week), allowDouble);
 
   const { sheet, field, values } = useRowForm(resources.requirements, {
     row,

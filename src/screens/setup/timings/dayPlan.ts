@@ -96,12 +96,10 @@ export function withBreakBefore(slots: Slots, position: number): Slots {
       start,
       end: moved(start),
     },
-    ...slots
-      .slice(position)
-      .map(slot => ({
-        ...slot,
-        start: moved(slot.start),
-        end: moved(slot.end),
-      })),
+    ...slots.slice(position).map(slot => ({
+      ...slot,
+      start: moved(slot.start),
+      end: moved(slot.end),
+    })),
   ];
 }
