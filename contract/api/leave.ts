@@ -56,7 +56,7 @@ export const newLeaveSchema = dateRangeSchema.safeExtend({
   reason: z.string().trim().max(500).default(''),
 });
 
-export const leaveRequestSchema = newLeaveSchema.safeExtend({
+const leaveRequestSchema = newLeaveSchema.safeExtend({
   /** Made up by the device. However often it is sent, there is one request. */
   requestKey: z.string().min(1).max(64).optional(),
 });

@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import { schoolToday } from '../../server/clock';
 import type { Transaction } from '../../server/db/database';
 import { organisations } from '../../server/organisations/tables';
+import { bossOn } from '../../server/queue/queues';
 import { runGeneration } from '../../server/search/run';
 import type { Services } from '../../server/services';
 import { hashPassword } from '../../server/sessions/secrets';
@@ -62,6 +63,8 @@ export async function seed({ db, clock, settings }: Services) {
       );
     }
   });
+  // Its cover requests would push the test logins out of the terminal.
+  await bossOn(db, { supervise: false }).purgeQueue('mail');
 }
 
 async function addLogins(

@@ -7,7 +7,7 @@ import { absencesOn, loadApprovedLeave } from './absences';
 import { loadCalendars, type SchoolCalendar } from './schoolCalendar';
 import { isLive, type LeaveRow, substitutions } from './tables';
 
-export interface CoverFigures {
+interface CoverFigures {
   onLeaveToday: number;
   /** Lessons from today on whose teacher is away and that nobody is asked to cover. */
   uncovered: number;

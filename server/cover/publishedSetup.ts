@@ -15,7 +15,7 @@ interface Course {
 }
 
 /** The names and times that a version was published with. */
-export interface PublishedSetup extends Timings {
+interface PublishedSetup extends Timings {
   id: string;
   /** By requirement id. */
   courses: Map<string, Course>;
