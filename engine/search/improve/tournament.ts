@@ -12,8 +12,12 @@ const FIRST_CHALLENGE = 1;
 const TIME_FOR_CHALLENGER = 6;
 /** With less than this many times the time spent left, the next round is the last. */
 const TIME_FOR_TWO_ROUNDS = 14;
+/** In a larger school, luck evens out, and one challenger is enough. */
+const MOST_MEETINGS_FOR_LUCK = 3000;
 const LEAST_MS_TO_DRY_UP = 350;
 const WORTHWHILE_GAIN_PER_SECOND = 0.02;
+/** Keeps the last few points of a nearly perfect week from counting as a large gain. */
+const SLIGHT_PENALTY = 50;
 
 interface TournamentOptions {
   until: 'gains-dry-up' | 'time-is-up';
@@ -32,10 +36,14 @@ export function runTournament(
   { until, peers, onBatch }: TournamentOptions,
 ): Scored {
   const rounds = new Rounds(search, budget, onBatch);
+  const meetings = search.board.starts.length;
+  const mayChallengeAt = (level: number) =>
+    !search.homes &&
+    (meetings > MOST_MEETINGS_FOR_LUCK
+      ? level === FIRST_CHALLENGE
+      : level >= FIRST_CHALLENGE);
   const movesAt = (level: number) =>
-    FIRST_MOVES_PER_MEETING *
-    search.board.starts.length *
-    ROUND_GROWTH ** level;
+    FIRST_MOVES_PER_MEETING * meetings * ROUND_GROWTH ** level;
 
   function seatWinner(leader: Scored, rival: Scored | null) {
     returnTo(search, lowestOf([leader, rival ?? leader]).layout);
@@ -61,14 +69,12 @@ export function runTournament(
     const { spent, left } = budget;
     const before = rounds.best.penalty;
     const isChallenged =
-      level > FIRST_CHALLENGE &&
-      !search.homes &&
-      left > TIME_FOR_CHALLENGER * spent;
+      mayChallengeAt(level - 1) && left > TIME_FOR_CHALLENGER * spent;
     seatWinner(leader, isChallenged ? challenger(level - 1, 3 * spent) : null);
     const isLast = until === 'time-is-up' && left < TIME_FOR_TWO_ROUNDS * spent;
     leader = rounds.cool(isLast ? Infinity : movesAt(level), peers);
 
-    const gain = 1 - rounds.best.penalty / before;
+    const gain = (before - rounds.best.penalty) / (before + SLIGHT_PENALTY);
     const seconds = (budget.spent - spent) / 1000;
     const hasDriedUp =
       budget.spent > LEAST_MS_TO_DRY_UP &&
