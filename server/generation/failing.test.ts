@@ -7,7 +7,7 @@ import {
 } from '@chalkweek/contract/api/generation';
 import { listVersions } from '@chalkweek/contract/api/versions';
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { changeSetup } from '../setup/changeSetup';
 import { loadSchool } from '../setup/loadSchool';
 import { smallTimetable } from '../test/smallSchool';
@@ -163,4 +163,14 @@ test("a dead worker's draft is kept, and its job does not block the next", async
     status: 'succeeded',
     versionId,
   });
+});
+
+test('a search that never answers does not leave its job running', async () => {
+  const { reaches } = await run(await make.school());
+  const now = performance.now.bind(performance);
+  const later = vi
+    .spyOn(performance, 'now')
+    .mockImplementation(() => now() + 200_000);
+  onTestFinished(() => later.mockRestore());
+  await reaches({ status: 'failed', failure: 'interrupted' });
 });

@@ -16,6 +16,8 @@ const REPORT_MS = 500;
 /** A large draft is stored less often, which keeps its school's lock mostly free. */
 const REST_PER_MS_OF_REPORT = 3;
 const LONGEST_REST_MS = 5_000;
+/** A search that has not answered by then never will. */
+const OVERDUE_MS = (GENERATION_LIMIT_SECONDS + 15) * 1000;
 
 export async function runJob(
   services: Services,
@@ -87,7 +89,7 @@ class Run {
   /** Outlasts a database restart, and gives up when the job counts as abandoned. */
   private async reportUntilOver() {
     let lastHeard = this.elapsedMs();
-    while (this.elapsedMs() - lastHeard < SILENCE_LIMIT_SECONDS * 1000) {
+    for (;;) {
       this.urgentNews = new AbortController();
       const reportBegan = this.elapsedMs();
       try {
@@ -98,6 +100,7 @@ class Run {
           { err },
           'Could not store the progress of a run',
         );
+        if (this.elapsedMs() - lastHeard > SILENCE_LIMIT_SECONDS * 1000) return;
       }
       const rest = (this.elapsedMs() - reportBegan) * REST_PER_MS_OF_REPORT;
       await pause(
@@ -108,6 +111,7 @@ class Run {
   }
 
   private async report() {
+    if (this.elapsedMs() > OVERDUE_MS) this.outcome ??= 'interrupted';
     const { best, outcome } = this;
     const share = this.elapsedMs() / (GENERATION_LIMIT_SECONDS * 1000);
     const progress = {
