@@ -66,8 +66,8 @@ export class Board {
     }
   }
 
-  restore({ starts, rooms }: Layout): void {
-    this.clear();
+  /** The board must be empty. */
+  fill({ starts, rooms }: Layout): void {
     this.rooms.set(rooms);
     for (const meeting of this.model.meetings) {
       const start = starts[meeting.index];

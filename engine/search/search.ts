@@ -39,6 +39,8 @@ export function beginSearch(
 }
 
 export function returnTo({ board, staffing }: Search, layout: Layout): void {
+  // A meeting must leave the board with the teachers that it came with.
+  board.clear();
   staffing.adopt(layout.teachers);
-  board.restore(layout);
+  board.fill(layout);
 }
