@@ -8,7 +8,8 @@ import type { Homes } from '../repair/homes';
 import { Ejector } from './ejector';
 import type { Staffing } from './staffing';
 
-const TROUBLE_PER_RESTAFFING = 30;
+/** Taken in turn, one a restart: a tight school needs long with the same teachers. */
+const TROUBLE_PER_RESTAFFING = [30, 150, 600];
 const TROUBLE_PER_REPINNING = 30;
 const ORDER_NOISE = 2;
 
@@ -24,6 +25,8 @@ export class Placer {
   private untried: Meeting[] = [];
   private waiting: Meeting[] = [];
   private readonly ejector: Ejector;
+  private lineUps = 0;
+  private restaffEvery = 0;
 
   constructor(
     private readonly board: Board,
@@ -52,6 +55,8 @@ export class Placer {
       meeting =>
         this.ejector.ease(meeting) + ORDER_NOISE * this.random.fraction(),
     );
+    this.restaffEvery =
+      TROUBLE_PER_RESTAFFING[this.lineUps++ % TROUBLE_PER_RESTAFFING.length];
     this.waiting = [];
     this.untried = model.meetings
       .filter(meeting => starts[meeting.index] === NONE)
@@ -80,8 +85,7 @@ export class Placer {
     if (unit.pins !== null && count % TROUBLE_PER_REPINNING === 0) {
       for (const [meeting] of this.liftAll(unit)) this.waiting.push(meeting);
     }
-    if (this.mayRestaff && count % TROUBLE_PER_RESTAFFING === 0)
-      this.restaff(unit);
+    if (this.mayRestaff && count % this.restaffEvery === 0) this.restaff(unit);
   }
 
   private restaff(troubled: Unit): void {

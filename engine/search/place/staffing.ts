@@ -4,6 +4,7 @@ import type { Model, Post, Resource } from '../model/types';
 import type { Random } from '../random';
 
 const HANDOVERS_PER_POST = 200;
+const MOST_HANDOVERS = 30000;
 const HANDOVERS_PER_CHANGE = 6;
 const RANDOM_HANDOVER = 0.2;
 
@@ -116,7 +117,10 @@ export class Staffing {
     for (const post of this.choices.keys()) {
       if (post.teacher === NONE) this.assign(post, this.leastBusy(post));
     }
-    this.relieve(HANDOVERS_PER_POST * open.length, new Map());
+    this.relieve(
+      Math.min(HANDOVERS_PER_POST * open.length, MOST_HANDOVERS),
+      new Map(),
+    );
   }
 
   /** Passes posts on from overloaded teachers, noting in `before` who had them. */
@@ -127,7 +131,8 @@ export class Staffing {
         this.choices.has(post),
       );
       if (movable.length === 0) continue;
-      const post = this.random.pick(movable);
+      const colliding = movable.filter(post => this.collides(post, teacher));
+      const post = this.random.pick(colliding.length > 0 ? colliding : movable);
       if (!before.has(post)) before.set(post, teacher);
       this.assign(post, this.successor(post));
     }

@@ -16,6 +16,7 @@ const MOST_NOISE = 40;
 const LONGEST_WALK = 24;
 const WALKS_IN_VAIN = 500;
 const WALKS_IN_VAIN_PER_STRAY = 100;
+const MOST_WALKS_IN_VAIN = 20000;
 
 /**
  * Brings a complete board closer to an earlier timetable. A walk lifts a moved
@@ -46,12 +47,19 @@ export class Homing {
     this.countStrays();
   }
 
+  private get patience(): number {
+    return Math.min(
+      WALKS_IN_VAIN + WALKS_IN_VAIN_PER_STRAY * this.strays.length,
+      MOST_WALKS_IN_VAIN,
+    );
+  }
+
   /** Ends when gains dry up, which depends on the seed and not on the clock. */
   run(budget: Budget): { moved: number; penalty: number } {
     let inVain = 0;
     while (
       this.movedLessons > 0 &&
-      inVain++ < WALKS_IN_VAIN + WALKS_IN_VAIN_PER_STRAY * this.strays.length &&
+      inVain++ < this.patience &&
       !budget.isOver
     ) {
       const moved = this.walk(this.random.pick(this.strays));

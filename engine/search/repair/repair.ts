@@ -7,6 +7,8 @@ import { Homing } from './homing';
 import { seatAtHome } from './seat';
 
 const TRIES_IN_VAIN = 5;
+/** A larger repair takes seconds, and another try would hardly differ. */
+const MOST_MOVED_TO_RETRY = 100;
 const STEPS_PER_TRY = 20000;
 
 /**
@@ -25,6 +27,7 @@ export function closestRepair(
   });
 
   let best = settle();
+  if (best.moved > MOST_MOVED_TO_RETRY) return best.layout;
   let inVain = 0;
   while (best.moved > 0 && inVain++ < TRIES_IN_VAIN && !budget.isOver) {
     board.clear();
