@@ -87,7 +87,6 @@ CREATE TABLE "substitutions" (
 	"lesson_id" uuid NOT NULL,
 	"lesson" jsonb NOT NULL,
 	"date" date NOT NULL,
-	"slot_index" integer NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"absent_teacher_id" text NOT NULL,
 	"absent_teacher_name" text NOT NULL,
@@ -340,7 +339,7 @@ CREATE INDEX "leaves_school_id_end_date_index" ON "leaves" USING btree ("school_
 CREATE INDEX "leaves_school_id_teacher_id_end_date_index" ON "leaves" USING btree ("school_id","teacher_id","end_date");--> statement-breakpoint
 CREATE INDEX "leaves_waiting" ON "leaves" USING btree ("school_id") WHERE status = 'requested';--> statement-breakpoint
 CREATE UNIQUE INDEX "substitutions_one_cover_a_lesson" ON "substitutions" USING btree ("lesson_id","date") WHERE status in ('proposed', 'accepted');--> statement-breakpoint
-CREATE UNIQUE INDEX "substitutions_one_place_at_a_time" ON "substitutions" USING btree ("school_id","substitute_teacher_id","date","slot_index") WHERE status in ('proposed', 'accepted');--> statement-breakpoint
+CREATE UNIQUE INDEX "substitutions_one_place_at_a_time" ON "substitutions" USING btree ("school_id","substitute_teacher_id","ends_at") WHERE status in ('proposed', 'accepted');--> statement-breakpoint
 CREATE INDEX "substitutions_lesson_id_index" ON "substitutions" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "substitutions_school_id_date_index" ON "substitutions" USING btree ("school_id","date");--> statement-breakpoint
 CREATE INDEX "substitutions_school_id_status_date_index" ON "substitutions" USING btree ("school_id","status","date");--> statement-breakpoint
