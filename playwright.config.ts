@@ -1,21 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
-function findChromium() {
-  const found = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap(folder =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-        join(folder, name),
-      ),
-    )
-    .find(existsSync);
-  if (!found) {
-    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to it.');
-  }
-  return found;
-}
+import { join } from 'node:path';
+import { findChromium } from './e2e/support/chromium';
 
 // Each run has a folder of its own, so that several can go at once. Workers inherit the name.
 process.env.E2E_RUN ??= `run-${process.pid}`;
@@ -37,7 +22,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      executablePath: findChromium(),
     },
   },
 });
