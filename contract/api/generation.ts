@@ -19,7 +19,7 @@ export const JOB_STATUSES = [
   'failed',
   'cancelled',
 ] as const;
-/** `impossible` is proven, `not-found` ran out of time, and `interrupted` is the server's fault. */
+/** `impossible` is proven, `not-found` ran out of time, and `interrupted` was cut short. */
 export const JOB_FAILURES = ['impossible', 'not-found', 'interrupted'] as const;
 
 const jobParams = z.object({ jobId: z.uuid() });

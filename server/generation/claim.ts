@@ -1,8 +1,7 @@
-import { lessonSchema } from '@chalkweek/contract/timetable';
 import { lockSchool } from '../organisations/lockSchool';
 import type { Services } from '../services';
 import { loadSchool } from '../setup/loadSchool';
-import { loadLessons } from '../versions/lessons';
+import { lessonsToStartFrom } from '../versions/retiming';
 import { endJob, readJob, updateJob, withJob } from './jobs';
 
 export type Claim = NonNullable<Awaited<ReturnType<typeof claimJob>>>;
@@ -17,11 +16,8 @@ export async function claimJob({ db, clock }: Services, jobId: string) {
       // The version to start from has been deleted.
       if (!fromVersionId)
         return endJob(tx, job, { status: 'cancelled' }).then(() => null);
-      const stored = await loadLessons(tx, fromVersionId);
-      start = {
-        mode,
-        lessons: stored.map(lesson => lessonSchema.parse(lesson)),
-      };
+      const from = { id: fromVersionId, schoolId };
+      start = { mode, lessons: await lessonsToStartFrom(tx, from) };
     }
     const { setupRevision } = await lockSchool(tx, schoolId);
     await updateJob(tx, job, {

@@ -15,7 +15,7 @@ import { carryCoverOver } from '../cover/carryOver';
 import type { CoverChange } from '../cover/context';
 import { conflict, invalid, Refusal } from '../http/refusal';
 import { notify } from '../notifications/notify';
-import { createDraft } from '../versions/drafts';
+import { copyAsDraft } from '../versions/drafts';
 import { isPublishedIn } from '../versions/published';
 import { loadVersion, loadVersionSummary } from '../versions/read';
 import { versions } from '../versions/tables';
@@ -64,14 +64,7 @@ export async function publish(
   const draft =
     version.status === 'draft'
       ? version
-      : await loadVersion(
-          tx,
-          await createDraft(
-            tx,
-            { schoolId, createdBy: userId },
-            version.lessons,
-          ),
-        );
+      : await loadVersion(tx, await copyAsDraft(tx, version, userId));
   refuseBrokenRules(draft);
 
   const archived = await tx

@@ -87,6 +87,16 @@ test('a fault in the last row is named, and nothing is saved', async () => {
   expect(await admin.call(exportSchoolFile, { params })).toEqual(before);
 });
 
+test.each(['IST', 'BST'])(
+  'a zone such as %s, in which the server could not tell the date, is refused',
+  async timezone => {
+    const { admin, params } = await make.emptySchool();
+    const body = { ...smallSchool(), timezone };
+    const response = await admin.send(importSchoolFile, { params, body });
+    expect(response.json().fields).toHaveProperty('timezone');
+  },
+);
+
 test('of two imports at once, one is saved whole and the other refused', async () => {
   const { admin, params } = await make.emptySchool();
   const files = [smallSchool(), schoolWithEveryField()];

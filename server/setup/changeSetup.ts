@@ -10,15 +10,22 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { revokeChangedTeachers } from '../accounts/revoke';
 import type { Transaction } from '../db/database';
 import { insertMany } from '../db/insertMany';
-import { invalid } from '../http/refusal';
+import { dropOutdatedSearches } from '../generation/outdated';
+import { invalid, invalidFields } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
 import { schools } from '../organisations/tables';
+import { isUsableZone } from '../organisations/timezones';
+import { retimeDrafts } from '../versions/retiming';
 import {
   loadSchool,
   SETUP_LISTS,
   SETUP_TABLES,
   type SetupList,
 } from './loadSchool';
+import type { Shift } from './shifts';
+
+/** The next set-up and, after a change of timings, what that does to lessons. */
+export type Edited = School | { school: School; shifts: Shift[] };
 
 type Row = School[SetupList][number];
 
@@ -37,6 +44,8 @@ export async function changeSetup(
   const after = checkedSchool(
     await change(structuredClone(before), setupRevision),
   );
+  if (!isUsableZone(after.timezone))
+    throw invalidFields({ timezone: t('schoolFile.timezone') });
   return saveSetup(tx, schoolId, setupRevision, before, after);
 }
 
@@ -47,11 +56,13 @@ export async function changeSetup(
 export async function editSetup(
   tx: Transaction,
   schoolId: string,
-  edit: (school: School) => School | Promise<School>,
+  edit: (school: School) => Edited | Promise<Edited>,
 ) {
   const { setupRevision } = await lockSchool(tx, schoolId);
   const before = await loadSchool(tx, schoolId);
-  const after = await edit(before);
+  const edited = await edit(before);
+  const { school: after, shifts } =
+    'shifts' in edited ? edited : { school: edited, shifts: [] };
   for (const list of ROW_LISTS) {
     const limit = LIMITS[list];
     if (after[list].length > limit)
@@ -63,6 +74,10 @@ export async function editSetup(
     throw invalid(problem.message, { [field]: problem.message });
   }
   await saveSetup(tx, schoolId, setupRevision, before, after);
+  if (shifts.length > 0) {
+    await retimeDrafts(tx, schoolId, shifts);
+    await dropOutdatedSearches(tx, schoolId);
+  }
   return { before, after };
 }
 

@@ -3,11 +3,12 @@ import type { School, Slot, Time } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { namesOf } from '@chalkweek/engine/names';
 import { type Closable, indexSchool } from '@chalkweek/engine/schoolIndex';
+import { matchSlots, type Origins } from './matchSlots';
+import { shiftsOn } from './shifts';
 
-/** For each slot of an edited template, where it stood before. */
-export interface Origins {
+interface TemplateEdit {
   templateId: string;
-  indexes: (number | undefined)[];
+  origins: Origins;
 }
 
 function templateOn(school: School, weekday: number) {
@@ -17,47 +18,20 @@ function templateOn(school: School, weekday: number) {
 
 const holdsLessons = ({ kind }: Slot) => kind !== 'break';
 
-const rankOf = (slot: Slot, slots: Slot[]) =>
-  slots.filter(({ kind }) => kind === slot.kind).indexOf(slot);
-
-/** Pairs old slots with new: as the edit says, then by label, then by rank among their kind. */
-function matchSlots(from: Slot[], to: Slot[], origins: Origins['indexes']) {
-  const matches = new Map<number, Slot>();
-  const unmatched = new Set(to);
-  const likenesses = [
-    (old: Slot, slot: Slot) => origins[slot.index] === old.index,
-    (old: Slot, slot: Slot) =>
-      old.kind === slot.kind && old.label === slot.label,
-    (old: Slot, slot: Slot) =>
-      // Assembly is not Clubs, though each is its day's first activity.
-      old.kind === 'teaching' &&
-      slot.kind === 'teaching' &&
-      rankOf(old, from) === rankOf(slot, to),
-  ];
-  for (const isLike of likenesses) {
-    for (const old of from.filter(({ index }) => !matches.has(index))) {
-      const match = [...unmatched].find(slot => isLike(old, slot));
-      if (!match) continue;
-      matches.set(old.index, match);
-      unmatched.delete(match);
-    }
-  }
-  return matches;
-}
-
-function changedDays(before: School, after: School, origins?: Origins) {
+function changedDays(before: School, after: School, edit?: TemplateEdit) {
   return new Map(
     before.dayAssignments.flatMap(({ weekday, templateId }) => {
       const old = templateOn(before, weekday);
       const next = templateOn(after, weekday);
       if (!old || old === next) return [];
       const isEdited =
-        origins?.templateId === templateId && next?.id === templateId;
+        edit?.templateId === templateId && next?.id === templateId;
       const slots = next?.slots ?? [];
       const change = {
+        old: old.slots,
         from: old.slots.filter(holdsLessons),
         to: slots.filter(holdsLessons),
-        matches: matchSlots(old.slots, slots, isEdited ? origins.indexes : []),
+        matches: matchSlots(old.slots, slots, isEdited ? edit.origins : []),
       };
       return [[weekday, change] as const];
     }),
@@ -66,10 +40,11 @@ function changedDays(before: School, after: School, origins?: Origins) {
 
 /**
  * Carries fixed slots and unavailable times over a change of timings, each to
- * the period that it meant. `lost` words those whose period is gone.
+ * the period that it meant. `lost` words those whose period is gone,
+ * and `shifts` say what the change does to lessons.
  */
-export function retime(before: School, after: School, origins?: Origins) {
-  const days = changedDays(before, after, origins);
+export function retime(before: School, after: School, edit?: TemplateEdit) {
+  const days = changedDays(before, after, edit);
   const names = namesOf(indexSchool(before));
   const lost: string[] = [];
 
@@ -112,5 +87,8 @@ export function retime(before: School, after: School, origins?: Origins) {
     classes: after.classes.map(row => withClosures(row, row.name)),
     rooms: after.rooms.map(row => withClosures(row, row.name)),
   };
-  return { school, lost };
+  const shifts = [...days].flatMap(([weekday, { old, matches }]) =>
+    shiftsOn({ weekday, slots: old }, matches),
+  );
+  return { school, lost, shifts };
 }

@@ -9,11 +9,13 @@ import {
 import type { School } from '@chalkweek/contract/school';
 import type { FastifyInstance } from 'fastify';
 import { inviteTeacher } from '../accounts/invites';
+import { schoolToday } from '../clock';
+import { endLeaveOf } from '../cover/endLeave';
 import type { Transaction } from '../db/database';
 import type { ScopedSchool } from '../http/access';
 import { stale } from '../http/refusal';
 import { route } from '../http/route';
-import { editSetup } from './changeSetup';
+import { type Edited, editSetup } from './changeSetup';
 import { loadSetup } from './loadSchool';
 import { copiesOf, withRequirement } from './requirements';
 import { refuseStale, stampOf, withClass, withNamedRow } from './rows';
@@ -29,7 +31,7 @@ interface Saved<Form> {
 function resourceRoutes<Form extends object>(
   app: FastifyInstance,
   { name: list, ...calls }: Resource<Form>,
-  withRow: (school: School, id: string, form: Form) => School,
+  withRow: (school: School, id: string, form: Form) => Edited,
   afterSave?: (tx: Transaction, saved: Saved<Form>) => Promise<void>,
 ) {
   const { db, clock } = app.services;
@@ -70,6 +72,8 @@ function resourceRoutes<Form extends object>(
       await editSetup(tx, key.schoolId, async today => {
         await refuseStale(tx, key, query.updatedAt);
         await refuseIfUsed(tx, clock, today, key);
+        if (list === 'teachers')
+          await endLeaveOf(tx, key, schoolToday(clock, today));
         return {
           ...today,
           [list]: today[list].filter(({ id }) => id !== key.id),

@@ -118,7 +118,6 @@ test.each([
       lessonId: lessons[0].id,
       lesson: {},
       date: endsAt.slice(0, 10),
-      slotIndex: 0,
       endsAt,
       absentTeacherId: 't1',
       absentTeacherName: 'Ada Okafor',

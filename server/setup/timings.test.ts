@@ -76,7 +76,7 @@ test('whatever slots are removed or renamed, the marks that remain keep their st
         name,
         slots: renumbered,
         dropLost: true,
-      });
+      }).school;
       expect(rooms[0].unavailable.map(time => slots[time.slotIndex])).toEqual(
         marked.filter(slot => slots.includes(slot)),
       );

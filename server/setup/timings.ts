@@ -25,8 +25,11 @@ function withDays(
   return { ...school, weekDays: weekDays.sort(), dayAssignments };
 }
 
-function agreed({ school, lost }: ReturnType<typeof retime>, dropLost = false) {
-  if (lost.length === 0 || dropLost) return school;
+function agreed(
+  { lost, ...edited }: ReturnType<typeof retime>,
+  dropLost = false,
+) {
+  if (lost.length === 0 || dropLost) return edited;
   throw new Refusal(422, {
     reason: t('setup.timings.lost.title', { count: lost.length }),
     problems: lost,
@@ -49,8 +52,8 @@ export function withTemplate(
       .map(day => day.weekday);
     next = withDays(withDays(next, formerDays), unique(weekdays), id);
   }
-  const origins = { templateId: id, indexes: slots.map(slot => slot.index) };
-  return agreed(retime(school, next, origins), dropLost);
+  const edit = { templateId: id, origins: slots.map(slot => slot.index) };
+  return agreed(retime(school, next, edit), dropLost);
 }
 
 export const withDayAssigned = (

@@ -4,8 +4,9 @@ import { eq, max } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { conflict } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
-import { addLessons, loadLessons, type VersionKey } from './lessons';
+import { addLessons, type VersionKey } from './lessons';
 import { loadVersionSummary } from './read';
+import { lessonsToStartFrom } from './retiming';
 import { versions } from './tables';
 
 type VersionRow = typeof versions.$inferInsert;
@@ -66,7 +67,7 @@ export async function copyAsDraft(
   const draft = await createDraft(
     tx,
     { schoolId, createdBy, note: t('versions.copyOf', { number }) },
-    await loadLessons(tx, key.id),
+    await lessonsToStartFrom(tx, key),
   );
   return loadVersionSummary(tx, draft);
 }

@@ -35,6 +35,7 @@ export const server = {
     notFound:
       'No timetable was found in the time allowed. Try again or relax constraints.',
     interrupted: 'The run was interrupted on the server. Run it again.',
+    timingsChanged: 'The timings changed during this run. Run it again.',
     neverStarted: 'The server was not free to start this run. Run it again.',
     nothingToTake: 'There is no valid timetable to take yet.',
     noAttempt: 'This run has no attempt to open.',
