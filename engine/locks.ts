@@ -1,11 +1,11 @@
 import { byId, groupBy, unique } from '@chalkweek/contract/collections';
 import type { Cause } from '@chalkweek/contract/report';
-import type { Requirement, School } from '@chalkweek/contract/school';
+import type { Requirement, School, Teacher } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
 import { t } from '@chalkweek/contract/words';
 import { describeViolation } from './rules/describe';
 import { timeOf, type RuleName, type Violation } from './rules/violation';
-import { indexSchool } from './schoolIndex';
+import { indexSchool, sameTime } from './schoolIndex';
 import { findViolations } from './validate';
 
 /** Other lessons can make up for these, or the lesson takes the set-up's teacher or room. */
@@ -26,6 +26,12 @@ const isMendable = (found: Violation) =>
     ? found.actual < found.limit
     : MENDABLE.includes(found.rule);
 
+const YET_TO_BE_CHOSEN = '';
+
+/** The teacher that a requirement names, or else a locked lesson's, if they still have the subject. */
+const teacherKept = ({ teacherId, subjectId }: Requirement, last?: Teacher) =>
+  teacherId ?? (last?.subjectIds?.includes(subjectId) ? last.id : undefined);
+
 /** The locked lessons that the set-up now forbids, wherever the others go. */
 export function brokenLocks(
   school: School,
@@ -33,12 +39,13 @@ export function brokenLocks(
 ): Cause[] {
   if (locked.length === 0) return [];
   const index = indexSchool(school);
-  const restaffed = locked.map(lesson => ({
-    ...lesson,
-    teacherId:
-      index.requirements.get(lesson.requirementId)?.teacherId ??
-      lesson.teacherId,
-  }));
+  const restaffed = locked.map(lesson => {
+    const requirement = index.requirements.get(lesson.requirementId);
+    const teacherId =
+      requirement &&
+      teacherKept(requirement, index.teachers.get(lesson.teacherId));
+    return { ...lesson, teacherId: teacherId ?? YET_TO_BE_CHOSEN };
+  });
   return findViolations(index, restaffed)
     .filter(found => !isMendable(found))
     .map(found => ({
@@ -59,19 +66,12 @@ export function withLocksFixed(
   const fix = (requirement: Requirement): Requirement => {
     const own = locks.get(requirement.id);
     if (!own) return requirement;
-    const teacher = teachers.get(own[0].teacherId);
-    const isQualified = teacher?.subjectIds?.includes(requirement.subjectId);
     const otherSlots = requirement.fixedSlots?.filter(
-      slot =>
-        !own.some(
-          lock =>
-            lock.weekday === slot.weekday && lock.slotIndex === slot.slotIndex,
-        ),
+      slot => !own.some(lock => sameTime(lock, slot)),
     );
     return {
       ...requirement,
-      teacherId:
-        requirement.teacherId ?? (isQualified ? teacher?.id : undefined),
+      teacherId: teacherKept(requirement, teachers.get(own[0].teacherId)),
       fixedSlots: [...own.map(timeOf), ...(otherSlots ?? [])],
     };
   };

@@ -39,7 +39,8 @@ async function serveApi(api: FastifyInstance) {
     },
   });
   api.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'private, no-cache');
+    // The app keeps replies itself, and forgets them at sign-out. A browser would not.
+    reply.header('cache-control', 'no-store');
   });
   for (const addRoutes of FEATURES) await addRoutes(api);
 }

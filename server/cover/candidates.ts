@@ -82,7 +82,7 @@ export async function loadVacancy(
     await loadApprovedLeave(db, [schoolId], day),
     ({ teacherId }) => teacherId,
   );
-  const occasion = occasionOf(lesson, date, staff);
+  const occasion = occasionOf(timetable, lesson, date, staff);
   const candidates = Array.from(staff.teachers.values(), teacher => ({
     teacher,
     lessons: lessonsOf(timetable, teacher.id),

@@ -3,6 +3,7 @@ import { addDays, holdingOn } from '@chalkweek/contract/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { changeSetup } from '../setup/changeSetup';
+import { editing } from '../setup/test/editing';
 import { serverForSuite } from '../test/suite';
 import {
   coverLessons,
@@ -111,6 +112,19 @@ test('cover and part-day leave keep their hours when a new version renumbers the
   );
   await publish(school, withMoves({ 'ada-5.0': 1, 'ada-5.1': 2 }), TUESDAY);
   expect(await coverOn(school, FRIDAY)).toEqual(['F1 proposed', 'F2 proposed']);
+});
+
+test("a renumbered cover does not collide with the morning's completed one", async () => {
+  const school = await coverSchool(server);
+  await school.away('ada');
+  await school.answer(school.cleo, await school.assign('cleo', 2), 'accepted');
+  await school.assign('cleo', 3);
+  clock.set(`${MONDAY}T11:05:00Z`);
+  const slots = school.setup.templates[0].slots.toSpliced(2, 1);
+  await editing(school).edit('templates', 'full', { slots });
+
+  await publish(school, withMoves({ 'ada-1.3': 4, 'ada-1.4': 3 }), MONDAY);
+  expect(await coverOn(school, MONDAY)).toContain('P4 proposed');
 });
 
 test('on any date, the last published of the versions that have started holds', () => {

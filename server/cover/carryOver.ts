@@ -81,7 +81,8 @@ async function coversThatCarry(
       covers: byTeacherWeek.get(weekKey) ?? [],
       leave: leaveOf.get(teacherId) ?? [],
     };
-    const stillFree = week && isFree(week, occasionOf(lesson, date, staff));
+    const stillFree =
+      week && isFree(week, occasionOf(next, lesson, date, staff));
     if (stillFree || isCompleted(cover, clock))
       append(byTeacherWeek, weekKey, {
         ...cover,
@@ -104,11 +105,12 @@ export async function carryCoverOver(change: CoverChange, versionId: string) {
 
   const carried = await coversThatCarry(change, covers, next);
   const carriedIds = new Set(carried.map(({ id }) => id));
-  // Slots may be renumbered, and an update would trip the unique indexes halfway.
-  await tx
-    .delete(substitutions)
-    .where(inArray(substitutions.id, [...carriedIds]));
-  await insertMany(tx, substitutions, carried);
+  await insertMany(
+    tx,
+    substitutions,
+    carried.map(({ updatedAt, ...row }) => row),
+    ['id'],
+  );
 
   const cause = t('notifications.sent.causes.newTimetable');
   const dropped = covers.filter(({ id }) => !carriedIds.has(id));

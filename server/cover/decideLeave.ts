@@ -1,4 +1,4 @@
-import type { Leave } from '@chalkweek/contract/api/leave';
+import { type Leave, leaveSchema } from '@chalkweek/contract/api/leave';
 import { teacherMayCancel } from '@chalkweek/contract/leaveRules';
 import { t } from '@chalkweek/contract/words';
 import { eq } from 'drizzle-orm';
@@ -8,19 +8,21 @@ import type { Member } from '../http/route';
 import { type CoverChange, markSchedulesChanged } from './context';
 import { dropUnneededCover, releaseFromDuties } from './leaveEffects';
 import { tellAdminsOfLeave, tellTeacherOfLeave } from './leaveNotices';
-import { asLeave, loadLeave } from './leaveRecords';
-import { type LeaveRow, leaves } from './tables';
+import { loadLeave } from './leaveRecords';
+import { leaveSeenBy } from './privacy';
+import { leaves } from './tables';
 
 interface Decision {
   status: Exclude<Leave['status'], 'requested'>;
   updatedAt?: string;
 }
 
-function refuseUnlessOpenTo(leave: LeaveRow, { status, updatedAt }: Decision) {
+function refuseUnlessOpenTo(leave: Leave, { status, updatedAt }: Decision) {
   const undoesApproval = leave.status === 'approved' && status === 'cancelled';
   if (leave.status !== 'requested' && !undoesApproval)
     throw conflict(t(`cover.refused.leaveIs.${leave.status}`));
-  if (updatedAt && updatedAt !== leave.updatedAt) throw stale(asLeave(leave));
+  if (updatedAt && updatedAt !== leave.updatedAt)
+    throw stale(leaveSchema.parse(leave));
 }
 
 export async function decideLeave(
@@ -36,7 +38,7 @@ export async function decideLeave(
   const withdrawsOwn =
     status === 'cancelled' && before.teacherId === caller.teacherId;
   if (!byAdmin && !withdrawsOwn) throw accessDenied();
-  refuseUnlessOpenTo(before, decision);
+  refuseUnlessOpenTo(leaveSeenBy(caller, before), decision);
   if (!byAdmin && !teacherMayCancel(before, schoolToday(clock, school)))
     throw conflict(t('cover.refused.leaveBegun'));
 

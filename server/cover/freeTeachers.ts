@@ -1,6 +1,8 @@
+import type { Timings } from '@chalkweek/contract/api/leave';
 import { weekdayOf } from '@chalkweek/contract/calendar';
 import { isAwayIn, overlaps } from '@chalkweek/contract/leaveRules';
 import type { Slot } from '@chalkweek/contract/school';
+import { matchPublishedSlots } from '../setup/matchSlots';
 import type { PublishedLesson } from './publishedSetup';
 import type { Staff, StaffMember } from './staff';
 import type { LeaveRow, SubstitutionRow } from './tables';
@@ -22,25 +24,20 @@ export interface TeacherWeek {
   leave: LeaveRow[];
 }
 
-function samePeriodIn(slots: Slot[], slot: Slot) {
-  const same =
-    slots.find(({ start, end }) => start === slot.start && end === slot.end) ??
-    slots.find(
-      ({ index, label }) => index === slot.index && label === slot.label,
-    );
-  return same ? [same] : slots.filter(other => overlaps(other, slot));
-}
-
-export const occasionOf = (
+export function occasionOf(
+  { days }: Timings,
   { weekday, details: { slot } }: PublishedLesson,
   date: string,
   staff: Staff,
-): Occasion => ({
-  date,
-  weekday,
-  slot,
-  slotsToday: samePeriodIn(staff.slotsOn.get(weekday) ?? [], slot),
-});
+): Occasion {
+  const published = days.find(day => day.weekday === weekday)?.slots ?? [];
+  const today = staff.slotsOn.get(weekday) ?? [];
+  const same = matchPublishedSlots(published, today).get(slot.index);
+  const slotsToday = same
+    ? [same]
+    : today.filter(other => overlaps(other, slot));
+  return { date, weekday, slot, slotsToday };
+}
 
 type Obstacle = (week: TeacherWeek, occasion: Occasion) => boolean;
 
@@ -62,7 +59,7 @@ const isOnLeave: Obstacle = ({ leave }, { date, slot }) =>
 
 const isCovering: Obstacle = ({ covers }, { date, slot }) =>
   covers.some(
-    cover => cover.date === date && cover.lesson.slot.index === slot.index,
+    cover => cover.date === date && overlaps(cover.lesson.slot, slot),
   );
 
 const hasDayOff: Obstacle = ({ teacher, lessons, covers }, { weekday }) => {

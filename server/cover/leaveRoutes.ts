@@ -14,7 +14,7 @@ import { addApprovedLeave, addLeaveRequest } from './addLeave';
 import { changeCover } from './context';
 import { decideLeave } from './decideLeave';
 import { asLeave, loadLeave, loadLeaveOf, loadOpenLeave } from './leaveRecords';
-import { refuseUninvolvedTeacher } from './privacy';
+import { leaveSeenBy, refuseUninvolvedTeacher } from './privacy';
 import { loadCalendar } from './schoolCalendar';
 
 export function leaveRoutes(app: FastifyInstance) {
@@ -28,7 +28,7 @@ export function leaveRoutes(app: FastifyInstance) {
   route(app, getLeave, async ({ db, caller, params }) => {
     const row = await loadLeave(db, params.leaveId);
     refuseUninvolvedTeacher(caller, [row.teacherId]);
-    return asLeave(row);
+    return leaveSeenBy(caller, row);
   });
 
   route(app, listPublishedTimings, async ({ db, school, query }) => {
@@ -44,7 +44,8 @@ export function leaveRoutes(app: FastifyInstance) {
 
   route(app, requestLeave, async call => {
     if (call.body.teacherId !== call.caller.teacherId) throw accessDenied();
-    return asLeave(
+    return leaveSeenBy(
+      call.caller,
       await changeCover(call, change => addLeaveRequest(change, call.body)),
     );
   });
@@ -52,6 +53,6 @@ export function leaveRoutes(app: FastifyInstance) {
   route(app, changeLeave, call =>
     changeCover(call, change =>
       decideLeave(change, call.caller, call.params.leaveId, call.body),
-    ).then(asLeave),
+    ).then(row => leaveSeenBy(call.caller, row)),
   );
 }

@@ -6,7 +6,8 @@ import { LRUCache } from 'lru-cache';
 import { type Database, preparedOnce } from '../db/database';
 import type { Services } from '../services';
 import { lessons } from '../versions/tables';
-import { asLeave, loadLeaveOf } from './leaveRecords';
+import { loadLeaveOf } from './leaveRecords';
+import { leaveSeenBy } from './privacy';
 import { describeLessons, readSetups } from './publishedSetup';
 import type { ScheduleStamp } from './scheduleStamp';
 import { loadClosedDates } from './schoolCalendar';
@@ -105,7 +106,7 @@ export async function loadSchedule(
       lessons: describeLessons(setup, own.get(setup.id)),
     })),
     closedDates,
-    leave: leave.map(asLeave),
+    leave: leave.map(row => leaveSeenBy({ ...stamp, roles: ['teacher'] }, row)),
     duties: covers
       .filter(row => row.substituteTeacherId === teacherId)
       .map(substitutionReader(clock, stamp)),

@@ -28,6 +28,7 @@ const stampQuery = preparedOnce(db =>
   db
     .select({
       timezone: schools.timezone,
+      teacherSince: memberships.createdAt,
       closedDatesRevision: schools.closedDatesRevision,
       versionId: versions.id,
       revision: scheduleRevisions.revision,
@@ -72,7 +73,15 @@ export async function readScheduleStamp(
   const today = schoolToday(clock, row);
   const schoolTag = [today, versionId, closedDatesRevision].join('_');
   const tag = [FORMAT, schoolTag, revision, unread, row.nextDutyEnd].join('_');
-  return { ...asked, timezone, today, unread, schoolTag, etag: `W/"${tag}"` };
+  return {
+    ...asked,
+    teacherSince: row.teacherSince,
+    timezone,
+    today,
+    unread,
+    schoolTag,
+    etag: `W/"${tag}"`,
+  };
 }
 
 export type ScheduleStamp = Awaited<ReturnType<typeof readScheduleStamp>>;

@@ -28,7 +28,6 @@ export const lessonColumns = (
   lessonId: id,
   lesson: details,
   date,
-  slotIndex: details.slot.index,
   endsAt: moment.tz(`${date} ${details.slot.end}`, timezone).toISOString(),
 });
 

@@ -82,7 +82,6 @@ export const substitutions = pgTable(
     /** A copy, so that a year's list opens no old version. */
     lesson: jsonb().$type<LessonDetails>().notNull(),
     date: date().notNull(),
-    slotIndex: integer().notNull(),
     /** When the lesson ends on that date, by the school's clock. */
     endsAt: instant().notNull(),
     absentTeacherId: text().notNull(),
@@ -104,12 +103,7 @@ export const substitutions = pgTable(
       .on(table.lessonId, table.date)
       .where(isLive),
     uniqueIndex('substitutions_one_place_at_a_time')
-      .on(
-        table.schoolId,
-        table.substituteTeacherId,
-        table.date,
-        table.slotIndex,
-      )
+      .on(table.schoolId, table.substituteTeacherId, table.endsAt)
       .where(isLive),
     check(
       'substitutions_by_another_teacher',

@@ -23,7 +23,6 @@ const cover = changes =>
     lessonId: lesson.id,
     lesson: {},
     date: '2027-01-11',
-    slotIndex: 0,
     endsAt: '2027-01-11T08:50:00Z',
     absentTeacherId: 't1',
     absentTeacherName: 'Ada Okafor',
@@ -52,7 +51,7 @@ test('a school has one published version, and it has its snapshot', async () => 
 test('a lesson has one live cover a day, and a substitute is in one place', async () => {
   await cover({ status: 'declined' });
   await cover({ status: 'accepted' });
-  await cover({ date: '2027-01-18' });
+  await cover({ date: '2027-01-18', endsAt: '2027-01-18T08:50:00Z' });
   expect(await brokenBy(cover({ substituteTeacherId: 't2' }))).toBe(
     'substitutions_one_cover_a_lesson',
   );

@@ -46,6 +46,8 @@ export interface Grant extends Owner {
   /** The roles that the caller holds there and that the endpoint admits. */
   roles: Role[];
   teacherId: string | null;
+  /** When the caller was given that teacher's place. */
+  teacherSince: string | null;
 }
 
 const uuidSchema = z.uuid();
@@ -84,7 +86,11 @@ const schoolQueries = preparedOnce(db =>
 
 const rolesQuery = preparedOnce(db =>
   db
-    .select({ role: memberships.role, teacherId: memberships.teacherId })
+    .select({
+      role: memberships.role,
+      teacherId: memberships.teacherId,
+      since: memberships.createdAt,
+    })
     .from(memberships)
     .where(
       and(
@@ -129,9 +135,13 @@ export async function authorise(
     .map(({ role }) => role)
     .filter(role => rule.admitted.includes(role));
   if (roles.length === 0) throw accessDenied();
-  const teacherId =
-    held.find(({ role }) => role === 'teacher')?.teacherId ?? null;
-  return { ...owner, roles, teacherId };
+  const post = held.find(({ role }) => role === 'teacher');
+  return {
+    ...owner,
+    roles,
+    teacherId: post?.teacherId ?? null,
+    teacherSince: post?.since ?? null,
+  };
 }
 
 /** Refuses a call whose other ids belong to another school or organisation. */

@@ -18,7 +18,8 @@ import {
   type ScopedSchool,
 } from './access';
 
-export type Member = SignedIn & Pick<Grant, 'roles' | 'teacherId'>;
+export type Member = SignedIn &
+  Pick<Grant, 'roles' | 'teacherId' | 'teacherSince'>;
 
 type Inputs<E extends Endpoint> = {
   [Part in keyof E & ('params' | 'query' | 'body')]: z.output<E[Part]>;
@@ -128,6 +129,7 @@ export function route<E extends Endpoint>(
         ...user,
         roles: grant?.roles,
         teacherId: grant?.teacherId,
+        teacherSince: grant?.teacherSince,
       };
       const call = {
         ...services,
