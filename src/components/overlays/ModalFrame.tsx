@@ -9,6 +9,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, space, surfaces } from '../../theme/tokens';
+import { createLayers } from './layers';
+
+const useIsCovered = createLayers();
 
 interface Props extends Pick<ModalProps, 'visible' | 'onDismiss' | 'children'> {
   label: string;
@@ -31,6 +34,7 @@ export function ModalFrame({
   ...modal
 }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   return (
     <Modal
       {...modal}
@@ -39,6 +43,8 @@ export function ModalFrame({
       navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={label}
+      // A phone hides a covered modal by itself.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
