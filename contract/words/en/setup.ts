@@ -7,6 +7,7 @@ export const setup = {
   deleteMessage: 'This cannot be undone. Past timetables stay as they were.',
   refused: {
     nameTaken: '“{{name}}” exists already. Choose another name.',
+    deleted: 'Someone else has deleted this. Save again to add it back.',
     choiceGone: 'One of these has been deleted. Choose again.',
     tooManyFixed: 'Fix at most {{count}}: one for each period of the week.',
     fixedButUnavailable: 'A slot cannot be both fixed and unavailable.',

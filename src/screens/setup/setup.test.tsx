@@ -27,20 +27,40 @@ test('a day is filled from its start, period length and breaks', () => {
   ).toBe(false);
 });
 
+const room = { id: 'lab', name: 'Laboratory', updatedAt: EARLIER };
+const setupWith = rooms => ({
+  weekDays: [],
+  templates: [],
+  dayAssignments: [],
+  subjects: [],
+  classes: [],
+  teachers: [],
+  requirements: [],
+  rooms,
+});
+
+test('a form outlives a row that a colleague deletes, and can add it back', async () => {
+  const { create, update } = resources.rooms;
+  const api = createMemoryApi();
+  api.answer(getSetup, () => setupWith([room]));
+  await renderApp({ api, path: '/rooms?edit=lab' });
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Lab 2');
+
+  api.answer(getSetup, () => setupWith([]));
+  api.refuse(update, 404);
+  await wait(16_000);
+  await press('Save');
+  expect(await screen.findByText(/Someone else has deleted/)).toBeOnTheScreen();
+  expect(api.callsTo(create)).toEqual([]);
+
+  await press('Save');
+  expect(api.callsTo(create)).toMatchObject([{ body: { name: 'Lab 2' } }]);
+});
+
 test("a stale edit shows the server's row, and the next save is made on that", async () => {
-  const room = { id: 'lab', name: 'Laboratory', updatedAt: EARLIER };
   const { update } = resources.rooms;
   const api = createMemoryApi();
-  api.answer(getSetup, () => ({
-    weekDays: [],
-    templates: [],
-    dayAssignments: [],
-    subjects: [],
-    classes: [],
-    teachers: [],
-    requirements: [],
-    rooms: [room],
-  }));
+  api.answer(getSetup, () => setupWith([room]));
   api.refuse(update, 409, {
     reason: 'Stale',
     current: { ...room, name: 'Lab 1', updatedAt: LATER },

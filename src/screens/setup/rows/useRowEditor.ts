@@ -7,7 +7,12 @@ export function useRowEditor<Row extends { id: string }>(
 ) {
   const [{ edit }, setParams] = useScreenParams<'Subjects'>();
   const [isAdding, setAdding] = useState(false);
-  const row = rows.find(({ id }) => id === edit);
+  const [opened, setOpened] = useState<Row>();
+  // The form and what was typed in it stay, though a colleague deletes the row.
+  const row = [...rows, opened].find(each => each?.id === edit);
+  if (row !== opened) {
+    setOpened(row);
+  }
   return {
     row,
     isOpen: isAdding || row !== undefined,

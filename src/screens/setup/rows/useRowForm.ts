@@ -2,7 +2,7 @@ import type { Resource } from '@chalkweek/contract/api/setup';
 import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { messageOf } from '../../../api/errors';
+import { hasStatus, messageOf, UserError } from '../../../api/errors';
 import {
   type SetupIndex,
   type Stamped,
@@ -56,6 +56,18 @@ export function useRowForm<
   const [added, setAdded] = useState(0);
   const [whyKept, setWhyKept] = useState<string>();
 
+  async function store(values: Form) {
+    try {
+      return await writes.save(values, seen.current);
+    } catch (error) {
+      if (!seen.current || !hasStatus(error, 404)) {
+        throw error;
+      }
+      seen.current = undefined;
+      throw new UserError(t('setup.refused.deleted'));
+    }
+  }
+
   const form = useApiForm<Form, Form>(resource.form, {
     defaultValues: row ? (valuesOf(row) as DefaultValues<Form>) : blank(),
     fromServer(current: Row) {
@@ -63,7 +75,7 @@ export function useRowForm<
       return valuesOf(current);
     },
     async onSubmit(values) {
-      if (!(await send(sent => writes.save(sent, seen.current), values))) {
+      if (!(await send(store, values))) {
         return;
       }
       toast(t('setup.saved', { name: nameOf(values) }));
