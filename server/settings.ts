@@ -62,7 +62,10 @@ export type Settings = z.output<typeof environmentSchema>;
 export class SettingsError extends Error {}
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const { data, error } = environmentSchema.safeParse(env);
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(
+    Object.fromEntries(given),
+  );
   if (data) return data;
   throw new SettingsError(
     error.issues

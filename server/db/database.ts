@@ -18,6 +18,8 @@ export function openDatabase(url: string, log: Logger): Database {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // A machine that vanishes in a transaction would hold its school's lock for hours.
+    idle_in_transaction_session_timeout: 60_000,
   });
   // Unheard, these events end the process when PostgreSQL restarts. The pool
   // replaces a lost connection, and a query that was using it rejects.
@@ -29,7 +31,9 @@ export function openDatabase(url: string, log: Logger): Database {
   // Drizzle's own version never gives back a connection on which BEGIN failed,
   // so each restart could leave the pool smaller.
   db.transaction = async (work, config) => {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(cause => {
+      throw new DrizzleQueryError('begin', [], cause);
+    });
     try {
       return await drizzle({ client, casing }).transaction(work, config);
     } finally {

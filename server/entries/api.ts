@@ -10,6 +10,10 @@ await runProcess(services, async () => {
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
   const app = buildApp(services, webRoot);
   await app.listen({ host: settings.host, port: settings.port });
-  return () => app.close();
+  return () => {
+    // Otherwise a connection that is busy now stays open after its answer.
+    setInterval(() => app.server.closeIdleConnections(), 100);
+    return app.close();
+  };
 });
 services.log.info('The API is ready');

@@ -9,6 +9,9 @@ import { readSettings, type Settings, SettingsError } from '../settings';
 
 type Stop = () => Promise<void>;
 
+const GRACE_MS = 25_000;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+
 export function settingsOrExit(env: NodeJS.ProcessEnv) {
   try {
     return readSettings(env);
@@ -32,6 +35,22 @@ export function realServices(settings: Settings): Services {
   };
 }
 
+function stopGracefully({ db, log }: Services, stop: Stop) {
+  const { close } = closeWithGrace(
+    { delay: GRACE_MS, logger: log, skip: [...STOP_SIGNALS] },
+    async ({ err }) => {
+      if (err) log.fatal({ err }, 'Stopping after an unexpected error');
+      else log.info('Stopping');
+      await stop();
+      await db.$client.end();
+    },
+  );
+  // npm repeats a signal that its whole group got, and the library would exit at once on the second.
+  let closing: unknown;
+  for (const signal of STOP_SIGNALS)
+    process.on(signal, () => (closing ??= close()));
+}
+
 /** Migrates, starts, and on a signal finishes the work in hand before it exits. */
 export async function runProcess(
   services: Services,
@@ -40,12 +59,7 @@ export async function runProcess(
   const { db, log } = services;
   try {
     await migrateDatabase(db);
-    const stop = await start();
-    closeWithGrace({ delay: 25_000, logger: false }, async ({ err }) => {
-      if (err) log.fatal({ err }, 'Stopping after an unexpected error');
-      await stop();
-      await db.$client.end();
-    });
+    stopGracefully(services, await start());
   } catch (err) {
     log.fatal({ err }, 'Could not start');
     process.exit(1);

@@ -14,10 +14,8 @@ const unavailable = () => new Refusal(503, { reason: t('server.unavailable') });
 
 function databaseRefusal(error: Error) {
   const cause = driverError(error);
-  if (!(cause instanceof pg.DatabaseError)) {
-    const refused = 'code' in error && error.code === 'ECONNREFUSED';
-    return refused || error instanceof DrizzleQueryError ? unavailable() : null;
-  }
+  if (!(cause instanceof pg.DatabaseError))
+    return error instanceof DrizzleQueryError ? unavailable() : null;
   const code = cause.code ?? '';
   if (BAD_VALUE.test(code)) return invalid(t('server.unstorableValue'));
   if (BROKEN_KEY.test(code)) return conflict(t('server.conflict'));

@@ -49,8 +49,11 @@ test('a subject cannot add a header', async () => {
   expect(smtp.unread).toEqual([]);
 });
 
-test('mail is tried again once the mail server is back', async () => {
-  smtp.refuseWith(421);
+test.each([
+  [421, 'Shutting down'],
+  [554, '5.7.1 Relay access denied'],
+])('mail is tried again after "%i %s"', async (code, text) => {
+  smtp.refuseWith(code, text);
   await send(mailTo('e@example.org'));
   await expect.poll(queued).toEqual([{ state: 'retry' }]);
   smtp.refuseWith(null);

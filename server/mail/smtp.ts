@@ -10,6 +10,8 @@ const TIMEOUT_MS = 20_000;
 const recipientRefusedForGood = z.object({
   command: z.literal('RCPT TO'),
   responseCode: z.number().min(550),
+  // 5.7.x, as in "relay access denied", is about us, and passes once the operator has seen to it.
+  response: z.string().refine(text => !/^\d+[ -]5\.7\./.test(text)),
 });
 
 export function smtpMailer(settings: Settings, log: Logger): Mailer {

@@ -4,6 +4,7 @@ import { pause } from './pause';
 import type { Payloads, QueueName } from './queues';
 
 const POLL_MS = 200;
+const RETRY_MS = 1_000;
 
 export interface Consumer<Name extends QueueName> {
   queue: Name;
@@ -20,18 +21,30 @@ export async function consume<Name extends QueueName>(
   { boss, log, signal }: { boss: PgBoss; log: Logger; signal: AbortSignal },
   { queue, atOnce, handle }: Consumer<Name>,
 ) {
+  /** Outlasts a database restart. Unacknowledged, a job would wait to expire and then be done again. */
+  async function acknowledge(send: () => Promise<unknown>) {
+    do {
+      try {
+        return await send();
+      } catch (err) {
+        log.warn({ err, queue }, 'Could not acknowledge a job');
+        await pause(RETRY_MS, signal);
+      }
+    } while (!signal.aborted);
+  }
+
   async function work({ id, data }: PgBoss.Job<Payloads[Name]>) {
     try {
       await handle(data);
     } catch (err) {
       log.error({ err, queue, id }, 'A job failed');
-      return boss.fail(queue, id);
+      return acknowledge(() => boss.fail(queue, id));
     }
-    // Not kept as completed, since a mail holds its link in the clear.
-    return boss.deleteJob(queue, id);
+    // Not kept as completed, so that no mail's text stays in the database.
+    return acknowledge(() => boss.deleteJob(queue, id));
   }
 
-  const inHand = new Set<Promise<void>>();
+  const inHand = new Set<Promise<unknown>>();
   while (!signal.aborted) {
     // With the database down, fetch finds nothing rather than throwing.
     const [job] = await boss.fetch<Payloads[Name]>(queue);
@@ -39,9 +52,9 @@ export async function consume<Name extends QueueName>(
       await pause(POLL_MS, signal);
       continue;
     }
-    const working: Promise<void> = work(job)
-      .catch(err => log.error({ err, queue }, 'Could not acknowledge a job'))
-      .finally(() => inHand.delete(working));
+    const working: Promise<unknown> = work(job).finally(() =>
+      inHand.delete(working),
+    );
     inHand.add(working);
     if (inHand.size >= atOnce) await Promise.race(inHand);
   }

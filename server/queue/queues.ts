@@ -17,7 +17,9 @@ const MAIL_GIVE_UP_SECONDS = 3 * 24 * 60 * 60;
 export const QUEUES: (PgBoss.Queue & { name: QueueName })[] = [
   {
     name: 'generation',
-    retryLimit: 0,
+    // For a claim that a database restart cut short. A run that has begun is never repeated.
+    retryLimit: 3,
+    retryDelay: 1,
     expireInSeconds: 2 * GENERATION_LIMIT_SECONDS,
   },
   {

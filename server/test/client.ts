@@ -8,16 +8,19 @@ export interface Input {
   headers?: Record<string, string>;
 }
 
+export const pathOf = ({ path }: Endpoint, params: Input['params'] = {}) =>
+  `/api${path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]))}`;
+
 /** Calls the real app, in process, as the holder of a session token. */
 export function clientOf(app: FastifyInstance, sessionToken?: string) {
   /** Gives the whole response, whatever its status. */
   const send = (
     endpoint: Endpoint,
-    { params = {}, query, body, headers }: Input = {},
+    { params, query, body, headers }: Input = {},
   ) =>
     app.inject({
       method: endpoint.method,
-      url: `/api${endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]))}`,
+      url: pathOf(endpoint, params),
       query,
       payload: JSON.stringify(body),
       headers: {

@@ -7,20 +7,15 @@ import type { Mail } from '../mail/mailer';
 export type CaughtMail = Mail & { links: string[] };
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startSmtpCatcher() {
+export async function startSmtpCatcher(port = 0) {
   const unread: CaughtMail[] = [];
   const arrivals = new EventEmitter();
-  let refusal: number | null = null;
+  let refusal: Error | null = null;
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo: (_address, _session, done) =>
-      done(
-        refusal
-          ? Object.assign(new Error('Refused'), { responseCode: refusal })
-          : null,
-      ),
+    onRcptTo: (_address, _session, done) => done(refusal),
     async onData(stream, { envelope }, done) {
       const { subject = '', text = '' } = await simpleParser(stream);
       const links = text.match(/\w+:\/\/\S+/g) ?? [];
@@ -36,7 +31,7 @@ export async function startSmtpCatcher() {
       done();
     },
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
 
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
@@ -50,8 +45,10 @@ export async function startSmtpCatcher() {
       }
     },
     /** Answers each recipient with this SMTP code, until it is set to null. */
-    refuseWith(code: number | null) {
-      refusal = code;
+    refuseWith(responseCode: number | null, text = 'Refused') {
+      refusal = responseCode
+        ? Object.assign(new Error(text), { responseCode })
+        : null;
     },
     stop: () => new Promise<void>(resolve => smtp.close(resolve)),
   };
