@@ -1,12 +1,9 @@
 import { expect, test } from 'vitest';
 import { serverForSuite } from '../test/suite';
+import { rows } from './test/allRows';
 
 const server = await serverForSuite();
 const { make } = server;
-
-const rows = Object.values(
-  import.meta.glob('../*/test/*.access.ts', { eager: true, import: 'rows' }),
-).flat();
 
 const elsewhere = await make.school();
 
