@@ -7,11 +7,12 @@ import { leaves, substitutions } from '../../server/cover/tables';
 import { schools } from '../../server/organisations/tables';
 import { clientOf } from '../../server/test/client';
 import { createTestDatabase } from '../../server/test/database';
+import { databaseAdvice } from '../../server/test/postgres';
 import { serverForSuite } from '../../server/test/suite';
 import { loadVersion } from '../../server/versions/read';
 import { versions } from '../../server/versions/tables';
 import { DEMO_PASSWORD, LOGINS } from './demo/logins';
-import { databaseAdvice, ensureDatabase } from './ensureDatabase';
+import { ensureDatabase } from './ensureDatabase';
 import { createOutbox, OUTBOX_PATH } from './outbox';
 import { seed } from './seed';
 

@@ -23,12 +23,3 @@ export async function ensureDatabase(url: string) {
     await client.end();
   }
 }
-
-export function databaseAdvice(url: string, error: unknown) {
-  const { host, port } = new pg.Client(url);
-  const trouble =
-    error instanceof pg.DatabaseError
-      ? `refused (${error.message})`
-      : 'cannot be reached';
-  return `PostgreSQL at ${host}:${port} ${trouble}: start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/chalkweek for a user who may create databases.`;
-}

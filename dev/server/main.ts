@@ -4,10 +4,11 @@ import {
   runProcess,
   settingsOrExit,
 } from '../../server/entries/runProcess';
-import { LOCAL_DATABASE_URL } from '../../server/test/postgres';
+import { freePort } from '../../server/test/freePort';
+import { databaseAdvice, LOCAL_DATABASE_URL } from '../../server/test/postgres';
 import { startWorker } from '../../server/worker';
 import { DEMO_PASSWORD, LOGINS } from './demo/logins';
-import { databaseAdvice, ensureDatabase } from './ensureDatabase';
+import { ensureDatabase } from './ensureDatabase';
 import { createOutbox, OUTBOX_PATH } from './outbox';
 import { seed } from './seed';
 import { serveWithVite } from './serveWithVite';
@@ -25,10 +26,18 @@ const settings = settingsOrExit({
   ...process.env,
 });
 
-await ensureDatabase(settings.databaseUrl).catch(error => {
-  console.error(databaseAdvice(settings.databaseUrl, error));
+function giveUp(advice: string) {
+  console.error(advice);
   process.exit(1);
-});
+}
+
+const { databaseUrl, host, port } = settings;
+await freePort(port, host).catch(error =>
+  giveUp(`Port ${port} is not free (${error.code}): set PORT to another.`),
+);
+await ensureDatabase(databaseUrl).catch(error =>
+  giveUp(databaseAdvice(databaseUrl, error)),
+);
 
 const outbox = createOutbox(console.log);
 const services = { ...realServices(settings), mail: outbox.mailer };

@@ -6,6 +6,7 @@ import { migrateDatabase, MIGRATIONS_FOLDER } from '../db/migrate';
 import { createLog } from '../log';
 import { QUEUES } from '../queue/queues';
 import {
+  databaseAdvice,
   LOCAL_DATABASE_URL,
   onDatabaseServer,
   withDatabaseName,
@@ -51,9 +52,14 @@ export async function createTestDatabase({ migrated = true } = {}) {
   const name = `chalkweek_test_${randomBytes(6).toString('hex')}`;
   const run = (statement: string) =>
     onDatabaseServer(SERVER_URL, server => server.query(statement));
+  await run('select').catch(error => {
+    throw new Error(databaseAdvice(SERVER_URL, error));
+  });
   await onDatabaseServer(SERVER_URL, async server => {
     const template = migrated ? await migratedTemplate(server) : 'template0';
-    await server.query(`create database ${name} template ${template}`);
+    await server.query(
+      `create database ${name} template ${template} encoding 'UTF8'`,
+    );
   });
   return {
     url: withDatabaseName(SERVER_URL, name),

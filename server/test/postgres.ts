@@ -25,3 +25,12 @@ export async function onDatabaseServer<Result>(
     await client.end();
   }
 }
+
+export function databaseAdvice(url: string, error: unknown) {
+  const { host, port } = new pg.Client(url);
+  const trouble =
+    error instanceof pg.DatabaseError
+      ? `refused (${error.message}):`
+      : 'cannot be reached: start it, or';
+  return `PostgreSQL at ${host}:${port} ${trouble} set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/chalkweek for a user who may create databases.`;
+}
