@@ -1,13 +1,13 @@
 import moment from 'moment';
 
 // A date on a school's calendar is YYYY-MM-DD text, so no zone can shift it.
-const DATE = 'YYYY-MM-DD';
+export const DATE_FORMAT = 'YYYY-MM-DD';
 const SUNDAY = 7;
 
 const day = (date: string) => moment.utc(Date.parse(date));
 
 export const addDays = (date: string, days: number) =>
-  day(date).add(days, 'days').format(DATE);
+  day(date).add(days, 'days').format(DATE_FORMAT);
 
 export const daysBetween = (from: string, to: string) =>
   day(to).diff(day(from), 'days');

@@ -24,3 +24,7 @@ export function listOf(
     last: shown[shown.length - 1],
   });
 }
+
+/** One line from the facts that apply. */
+export const factLine = (...facts: (string | false | 0 | undefined)[]) =>
+  facts.filter(Boolean).join(' · ');

@@ -101,7 +101,6 @@ export const schoolShape = z.object({
 export type Time = z.infer<typeof timeSchema>;
 export type Slot = z.infer<typeof slotSchema>;
 export type Template = z.infer<typeof templateSchema>;
-export type DayAssignment = z.infer<typeof dayAssignmentSchema>;
 export type Subject = z.infer<typeof subjectSchema>;
 export type Room = z.infer<typeof roomSchema>;
 export type ClassGroup = z.infer<typeof classSchema>;

@@ -6,14 +6,14 @@ import { isRecord, shapeProblems } from './schoolFile/shape';
 import { t } from './words';
 import { schoolFile as words } from './words/en/schoolFile';
 
-export interface FileProblem {
+interface FileProblem {
   /** As in `requirements[3].teacherId`. */
   path: string;
   /** Names the row and the field itself. */
   message: string;
 }
 
-export type ParsedSchool =
+type ParsedSchool =
   { ok: true; school: School } | { ok: false; problems: FileProblem[] };
 
 const MOST_PROBLEMS = 50;

@@ -23,6 +23,8 @@ export const SCORE_WEIGHTS = {
   teacherGaps: 1,
 } as const;
 
+export const SCORE_PARTS = Object.keys(SCORE_WEIGHTS) as ScorePart[];
+
 export const scoreSchema = z.object({
   penalty: z.int(),
   classGaps: z.int(),

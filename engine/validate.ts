@@ -64,7 +64,7 @@ const RULES: Rule[] = [
   teacherConsecutive,
 ];
 
-export interface Verdict {
+interface Verdict {
   violations: Violation[];
   score: Score;
 }

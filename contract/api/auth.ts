@@ -7,7 +7,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .pipe(z.email().max(254));
-export const tokenSchema = z.string().min(1).max(200);
+const tokenSchema = z.string().min(1).max(200);
 
 /** A browser gets its refresh token as an HttpOnly cookie, and a phone in the body. */
 export const clientSchema = z.enum(['web', 'phone']);
@@ -128,5 +128,4 @@ export const acceptInvite = endpoint({
 
 export type Link = z.infer<typeof linkSchema>;
 export type Client = z.infer<typeof clientSchema>;
-export type Credentials = z.infer<typeof credentialsSchema>;
 export type Session = z.infer<typeof sessionSchema>;

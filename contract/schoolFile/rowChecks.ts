@@ -88,7 +88,7 @@ export function combinationProblems({
 }
 
 /** The fields on which a block's members agree. */
-export const BLOCK_FIELDS = [
+const BLOCK_FIELDS = [
   'periodsPerWeek',
   'maxPerDay',
   'allowDouble',

@@ -5,7 +5,7 @@ import type { MembershipService } from '../../src/api/services';
 export const fixedId = (serial: number) =>
   `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
 
-export const ORG_ID = fixedId(1);
+const ORG_ID = fixedId(1);
 export const SCHOOL_ID = fixedId(2);
 
 const SCHOOL = {

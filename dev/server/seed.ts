@@ -1,3 +1,4 @@
+import { DATE_FORMAT } from '@chalkweek/contract/calendar';
 import type { School } from '@chalkweek/contract/school';
 import moment from 'moment-timezone';
 import { schoolToday } from '../../server/clock';
@@ -52,7 +53,7 @@ export async function seed({ db, clock, settings }: Services) {
           .utc(schoolToday(clock, school))
           .subtract(WEEKS_SINCE_PUBLISHING, 'weeks')
           .startOf('isoWeek')
-          .format('YYYY-MM-DD'),
+          .format(DATE_FORMAT),
       });
       await addDemoCover(
         { tx, clock, settings, school: { ...school, id: schoolIds[key] } },

@@ -27,7 +27,7 @@ function collectCrashes(context: BrowserContext, crashes: Error[]) {
 
 export const test = base.extend<Fixtures, { stack: Stack }>({
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    // Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const stack = await startStack({ webRoot: process.env.E2E_WEB_ROOT });
       await provide(stack);

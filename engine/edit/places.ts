@@ -10,7 +10,7 @@ import { fitsAt, periodsOf, type Piece, pieceOf, timesOf } from './pieces';
 import { classIdsIn, type Timetable } from './timetable';
 
 /** A guide for the search for a chain. It decides nothing: the validator does. */
-export interface Prospects {
+interface Prospects {
   /** The piece's teachers and classes. */
   people: Set<Closable>;
   /** Where it might go, each with the pieces that would have to give way. */

@@ -3,12 +3,12 @@ import { clusters } from './clusters';
 import type { Count } from './conflict';
 
 /** An amount to be drawn from any of some rows, in any mix. */
-export interface Demand {
+interface Demand {
   amount: number;
   ids: string[];
 }
 
-export interface Overdraft<D> extends Count {
+interface Overdraft<D> extends Count {
   demands: D[];
   ids: string[];
 }

@@ -22,7 +22,7 @@ const clockAt = (position: number) =>
   new Date(Date.UTC(2000, 0, 1, 8, 45 * position)).toISOString().slice(11, 16);
 
 /** A letter a slot: `ttbta` is two lessons, a break, a lesson and an activity. */
-export const template = (id: string, pattern: string): Template => ({
+const template = (id: string, pattern: string): Template => ({
   id,
   name: id,
   slots: [...pattern].map((letter, index) => ({

@@ -12,7 +12,7 @@ import { generationJobs as jobs, type JobRow } from './tables';
 /** A running job whose worker has been silent for this long is ended. */
 export const SILENCE_LIMIT_SECONDS = 30;
 
-export type JobKey = Pick<JobRow, 'id' | 'schoolId'>;
+type JobKey = Pick<JobRow, 'id' | 'schoolId'>;
 
 const silentFor = (status: JobRow['status'], seconds: number) =>
   and(

@@ -23,7 +23,7 @@ export const generationMode = pgEnum('generation_mode', GENERATION_MODES);
 export const jobStatus = pgEnum('job_status', JOB_STATUSES);
 export const jobFailure = pgEnum('job_failure', JOB_FAILURES);
 
-export interface ScoredTimetable {
+interface ScoredTimetable {
   lessons: Lesson[];
   score: Score;
 }

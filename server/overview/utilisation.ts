@@ -1,4 +1,4 @@
-export interface Load {
+interface Load {
   assigned: number;
   maximum: number;
 }

@@ -1,9 +1,8 @@
+import { DATE_FORMAT } from '@chalkweek/contract/calendar';
 import moment from 'moment';
 
-export { addDays, formatDate } from '@chalkweek/contract/calendar';
-
 /** Calendar days and clock times travel as text, so that no zone can shift them. */
-export const WIRE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' } as const;
+export const WIRE_FORMATS = { date: DATE_FORMAT, time: 'HH:mm' } as const;
 
 /** The school's date, wherever the device is. */
 export function todayIn(timeZone: string, now = new Date()) {

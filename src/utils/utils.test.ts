@@ -1,4 +1,5 @@
-import { addDays, todayIn } from './dates';
+import { addDays } from '@chalkweek/contract/calendar';
+import { todayIn } from './dates';
 import { sortNaturally } from './names';
 
 test("today is the school's date", () => {

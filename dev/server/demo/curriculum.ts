@@ -1,7 +1,7 @@
 import type { Requirement, Teacher } from '@chalkweek/contract/school';
 import { type SubjectId, SUBJECTS } from './subjects';
 
-export type Course = Omit<Requirement, 'id' | 'teacherId' | 'maxPerDay'> & {
+type Course = Omit<Requirement, 'id' | 'teacherId' | 'maxPerDay'> & {
   subjectId: SubjectId;
 };
 

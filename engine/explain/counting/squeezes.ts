@@ -9,7 +9,7 @@ import { allot, allotOnBestDays } from '../supply';
 import { periodsAlone, requirementIdsOf, type Unit } from '../units';
 import { countDoubles } from './doubles';
 
-export type Squeeze = Shortage & { requirementIds: string[] };
+type Squeeze = Shortage & { requirementIds: string[] };
 
 /** Trying each unit's absence costs a flow apiece, so larger sets are taken as they come. */
 const MOST_UNITS_TO_THIN = 40;

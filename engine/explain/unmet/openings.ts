@@ -10,7 +10,7 @@ import { possibleTeachers, slotsOfKind } from '../pools';
 import { rowsOf } from '../subSchool';
 
 /** A period that a block's classes have free, and the rules that its lessons would break there. */
-export interface Opening {
+interface Opening {
   lessons: Lesson[];
   broken: Violation[];
 }

@@ -1,3 +1,4 @@
+import { formatDate } from '@chalkweek/contract/calendar';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -6,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { colours } from '../../theme/tokens';
-import { formatDate, WIRE_FORMATS } from '../../utils/dates';
+import { WIRE_FORMATS } from '../../utils/dates';
 import { Button } from '../Button';
 import { Column } from '../layout';
 import { Sheet } from '../overlays/Sheet';

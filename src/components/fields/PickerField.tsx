@@ -1,3 +1,4 @@
+import { unique } from '@chalkweek/contract/collections';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
@@ -87,7 +88,7 @@ export function MultiPickerField<Value extends string | number>({
     onChange(
       hasAll(values)
         ? [...chosen].filter(each => !toggled.has(each))
-        : [...new Set([...chosen, ...values])],
+        : unique([...chosen, ...values]),
     );
   }
 

@@ -1,4 +1,5 @@
 import { unique } from '@chalkweek/contract/collections';
+import { factLine } from '@chalkweek/contract/phrases';
 import type { Slot } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import type { WeekCell, WeekLesson } from './types';
@@ -9,7 +10,7 @@ export const shortDayName = (weekday: number): string =>
 export const spanOf = ({ start, end }: Slot) => `${start}–${end}`;
 
 export const detailLine = ({ details }: Pick<WeekLesson, 'details'>) =>
-  details.filter(Boolean).join(' · ');
+  factLine(...details);
 
 /** Lessons that run together, in the two lines that a table's cell has. */
 export function summarise(lessons: readonly WeekLesson[], compact: boolean) {

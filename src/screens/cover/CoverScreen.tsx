@@ -1,5 +1,6 @@
 import { SUBSTITUTION_FILTERS } from '@chalkweek/contract/api/cover';
 import { plausibleDateSchema } from '@chalkweek/contract/api/leave';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { useCoverDay, useSubstitution } from '../../api/cover';
 import { useLeaveList } from '../../api/leave';
@@ -9,7 +10,6 @@ import { Screen } from '../../components/screen/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import type { ScreenParams } from '../../navigation/routes';
 import { useScreenParams } from '../../navigation/useScreenParams';
-import { formatDate } from '../../utils/dates';
 import { DateRow } from './day/DateRow';
 import { DayView } from './day/DayView';
 import { ClosedDates } from './leave/ClosedDates';

@@ -1,12 +1,12 @@
 import type { LessonDetails } from '@chalkweek/contract/api/cover';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { courseText } from '@chalkweek/contract/coverPhrases';
+import { factLine } from '@chalkweek/contract/phrases';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { detailLine } from '../../components/week/wording';
 import { radii, space, tones } from '../../theme/tokens';
-import { formatDate } from '../../utils/dates';
 
 interface Props {
   lesson: LessonDetails;
@@ -19,7 +19,6 @@ interface Props {
 /** A lesson with its times, class, subject and room. */
 export function LessonLine({ lesson, date, action, children }: Props) {
   const { slot, colour, roomName } = lesson;
-  const details = [date && formatDate(date), slot.label, roomName ?? undefined];
   return (
     <Row>
       <View style={styles.clock}>
@@ -34,7 +33,11 @@ export function LessonLine({ lesson, date, action, children }: Props) {
       <Column grow gap="none">
         <Text variant="strong">{courseText(lesson)}</Text>
         <Text variant="caption" muted>
-          {detailLine({ details })}
+          {factLine(
+            date && formatDate(date),
+            slot.label,
+            roomName ?? undefined,
+          )}
         </Text>
         <Row wrap gap="xs" style={styles.more}>
           {children}

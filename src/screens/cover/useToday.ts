@@ -11,7 +11,7 @@ function onEachTick(check: () => void) {
 }
 
 /** The school's date: the one in a reply, plus the days that have passed there since it was synced. */
-export function useToday(reply: { today: string } | undefined) {
+export function useToday(reply?: { today: string }) {
   const timezone = useMembership().timezone ?? 'UTC';
   const cache = useQueryClient().getQueryCache();
   return useSyncExternalStore(onEachTick, () => {

@@ -1,3 +1,4 @@
+import { formatDate } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { useOverview } from '../../api/overview';
 import { Card } from '../../components/Card';
@@ -6,7 +7,6 @@ import { Screen } from '../../components/screen/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { IconTile } from '../../components/tiles';
 import { linkTo } from '../../navigation/linkTo';
-import { formatDate } from '../../utils/dates';
 import { Checklist } from './Checklist';
 import { KeyFigures } from './KeyFigures';
 import { Waiting } from './Waiting';

@@ -1,11 +1,11 @@
 import type { Overview } from '@chalkweek/contract/api/overview';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { t } from '@chalkweek/contract/words';
 import { Tiles } from '../../components/layout';
 import { KpiTile } from '../../components/tiles';
 import { useIsWide } from '../../hooks/useIsWide';
 import { linkTo } from '../../navigation/linkTo';
 import type { ScreenTarget } from '../../navigation/routes';
-import { formatDate } from '../../utils/dates';
 
 export const percentText = (value: number | null) =>
   value === null

@@ -1,9 +1,9 @@
 import type { Overview } from '@chalkweek/contract/api/overview';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/Card';
 import { ListRow } from '../../components/lists/ListRow';
 import { linkTo } from '../../navigation/linkTo';
-import { formatDate } from '../../utils/dates';
 
 /** What the admin should do next, most urgent first. */
 export function Waiting({ overview }: { overview: Overview }) {

@@ -4,15 +4,7 @@ import { Chip } from '../../components/choices';
 import { Row } from '../../components/layout';
 import { FirstFew } from '../../components/lists/FirstFew';
 import { linkTo } from '../../navigation/linkTo';
-
-const EDITED_ON = {
-  templates: 'Timings',
-  subjects: 'Subjects',
-  rooms: 'Rooms',
-  classes: 'Classes',
-  teachers: 'Teachers',
-  requirements: 'Constraints',
-} as const;
+import { EDITED_ON } from '../setup/editedOn';
 
 /** A link for each row that a finding names, to where it is edited. */
 export function Mentions({ mentions }: { mentions: Mention[] }) {

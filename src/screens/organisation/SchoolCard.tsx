@@ -1,4 +1,5 @@
 import type { Overview } from '@chalkweek/contract/api/overview';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -8,7 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { linkTo } from '../../navigation/linkTo';
 import { space, type Tone } from '../../theme/tokens';
-import { formatDate, todayIn } from '../../utils/dates';
+import { todayIn } from '../../utils/dates';
 import { percentText } from '../dashboard/KeyFigures';
 
 interface FigureProps {

@@ -1,3 +1,4 @@
+import { formatDate } from '@chalkweek/contract/calendar';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { IconButton } from '../../components/IconButton';
 import { Divider, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { colours, radii, space } from '../../theme/tokens';
-import { formatDate } from '../../utils/dates';
 
 const HEIGHT = 220;
 const THEME = {

@@ -20,10 +20,6 @@ export const optionsOf = (
     colour,
   }));
 
-/** One line from the facts that apply. */
-export const factLine = (...facts: (string | false | 0 | undefined)[]) =>
-  facts.filter(Boolean).join(' · ');
-
 export const closureFact = ({ unavailable }: Closable) =>
   !!unavailable?.length &&
   t('setup.times.unavailableCount', { count: unavailable.length });

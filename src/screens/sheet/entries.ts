@@ -1,5 +1,5 @@
 import type { NewRequirement, SheetEntry } from '@chalkweek/contract/api/sheet';
-import { listOf } from '@chalkweek/contract/phrases';
+import { factLine, listOf } from '@chalkweek/contract/phrases';
 import { t } from '@chalkweek/contract/words';
 
 export function entryFor({ row, ...added }: NewRequirement): SheetEntry {
@@ -14,6 +14,6 @@ export function entryFor({ row, ...added }: NewRequirement): SheetEntry {
   return {
     row,
     name: t('rules.course', { class: added.class, subject: added.subject }),
-    details: [facts.filter(Boolean).join(' · ')],
+    details: [factLine(...facts)],
   };
 }

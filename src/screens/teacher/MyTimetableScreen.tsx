@@ -1,5 +1,6 @@
 import { plausibleDateSchema } from '@chalkweek/contract/api/leave';
 import type { Schedule } from '@chalkweek/contract/api/schedule';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { useSchedule } from '../../api/schedule';
 import { Banner } from '../../components/Banner';
@@ -8,7 +9,6 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { Loaded } from '../../components/states/Loaded';
 import { openScreen } from '../../navigation/navigationRef';
 import { useScreenParams } from '../../navigation/useScreenParams';
-import { formatDate } from '../../utils/dates';
 import { useToday } from '../cover/useToday';
 import { groupOfDuty } from './dutyGroups';
 import { OwnTimetable } from './OwnTimetable';

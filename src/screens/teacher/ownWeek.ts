@@ -11,7 +11,11 @@ import {
   weekdayOf,
   weekStartOf,
 } from '@chalkweek/contract/calendar';
-import { isAwayIn, schoolDayOn } from '@chalkweek/contract/leaveRules';
+import {
+  isAwayIn,
+  overlaps,
+  schoolDayOn,
+} from '@chalkweek/contract/leaveRules';
 import type { Slot } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import type {
@@ -97,7 +101,7 @@ export function ownCell(
   const duty = schedule.duties.find(
     ({ lesson, status, ...each }) =>
       each.date === date &&
-      lesson.slot.index === slot.index &&
+      overlaps(lesson.slot, slot) &&
       status !== 'declined' &&
       status !== 'cancelled',
   );

@@ -6,7 +6,8 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/choices';
 import { Row } from '../../components/layout';
 import { Sheet } from '../../components/overlays/Sheet';
-import { type Grid, VIEWS } from './useGrid';
+import { VIEWS } from '../../components/week/views';
+import type { Grid } from './useGrid';
 
 const ICONS = {
   class: 'account-group-outline',

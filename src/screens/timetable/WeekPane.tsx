@@ -14,11 +14,12 @@ import { usePageScrolling } from '../../components/screen/usePageScrolling';
 import { EmptyState } from '../../components/states/EmptyState';
 import { DayChips, DayList } from '../../components/week/DayList';
 import type { CellAt } from '../../components/week/types';
+import { VIEWS } from '../../components/week/views';
 import { WeekHead, WeekTable } from '../../components/week/WeekTable';
 import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../theme/tokens';
 import { OwnerPicker } from './OwnerPicker';
-import { type Grid, VIEWS } from './useGrid';
+import type { Grid } from './useGrid';
 
 interface Props {
   grid: Grid;

@@ -4,27 +4,18 @@ import type { Time } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
 import { classIdsIn, indexTimetable } from '@chalkweek/engine/edit/timetable';
 import { namesOf } from '@chalkweek/engine/names';
-import {
-  type Closable,
-  indexSchool,
-  timeKey,
-} from '@chalkweek/engine/schoolIndex';
+import { indexSchool, timeKey } from '@chalkweek/engine/schoolIndex';
 import { useMemo, useState } from 'react';
 import { daysOf } from '../../components/week/days';
-import type { WeekCell, WeekLesson } from '../../components/week/types';
+import type { WeekCell } from '../../components/week/types';
+import {
+  describerFor,
+  lessonsIn,
+  ownersIn,
+  VIEWS,
+  type WeekView,
+} from '../../components/week/views';
 import { useScreenParams } from '../../navigation/useScreenParams';
-import { colours } from '../../theme/tokens';
-import { sortNaturally } from '../../utils/names';
-
-export const VIEWS = ['class', 'teacher', 'room'] as const;
-export type GridView = (typeof VIEWS)[number];
-const TABLES = {
-  class: 'classes',
-  teacher: 'teachers',
-  room: 'rooms',
-} as const;
-
-type Owner = Closable & { id: string; name: string; isCombination?: boolean };
 
 export type Grid = ReturnType<typeof useGrid>;
 
@@ -38,43 +29,19 @@ export function useGrid({ school, lessons }: Version) {
     () => indexTimetable(index, lessons),
     [index, lessons],
   );
-  const owners = useMemo(
-    () =>
-      sortNaturally<Owner>(school[TABLES[view]], row => row.name).filter(
-        row => !row.isCombination,
-      ),
-    [school, view],
-  );
+  const owners = useMemo(() => ownersIn(school, view), [school, view]);
   const owner = owners.find(({ id }) => id === params.id) ?? owners.at(0);
   const shown = useMemo(
-    () => (owner ? timetable.of(TABLES[view], owner.id) : []),
+    () => (owner ? lessonsIn(timetable, view, owner.id) : []),
     [timetable, view, owner],
   );
   const byTime = groupBy(shown, timeKey);
   const shownAt = (time: Time) => byTime.get(timeKey(time)) ?? [];
   const names = namesOf(index);
-
-  function describe({ requirementId, teacherId, roomId }: Lesson): WeekLesson {
-    const requirement = index.requirements.get(requirementId);
-    const subject = requirement && index.subjects.get(requirement.subjectId);
-    const group = requirement && names.class(requirement.classId);
-    const teacher = names.teacher(teacherId);
-    const room = roomId && names.room(roomId);
-    const combination = requirement?.classId === owner?.id ? undefined : group;
-    return {
-      title: names.subjectOf(requirementId),
-      code: subject?.code,
-      colour: subject?.colour ?? colours.outline,
-      details: {
-        class: [teacher, room, combination],
-        teacher: [group, room],
-        room: [group, teacher],
-      }[view],
-    };
-  }
+  const describe = describerFor(index, view, owner?.id);
 
   /** Goes to a week that has this lesson, staying on this one if it does. */
-  function follow(lesson: Lesson, to: GridView = view) {
+  function follow(lesson: Lesson, to: WeekView = view) {
     const ids = {
       class: classIdsIn(index, lesson),
       teacher: [lesson.teacherId],
@@ -103,9 +70,9 @@ export function useGrid({ school, lessons }: Version) {
     shownAt,
     describe,
     follow,
-    show: (to: GridView, id?: string) => setParams({ view: to, id }),
+    show: (to: WeekView, id?: string) => setParams({ view: to, id }),
     periodsOf: (id: string) =>
-      new Set(timetable.of(TABLES[view], id).map(timeKey)).size,
+      new Set(lessonsIn(timetable, view, id).map(timeKey)).size,
     cellAt: (time: Time): WeekCell => ({
       lessons: shownAt(time).map(describe),
       unavailable: owner && index.isUnavailable(owner, time),

@@ -7,7 +7,7 @@ import { Segmented } from '../../components/choices';
 import { MultiPickerField } from '../../components/fields/PickerField';
 import { toastError } from '../../components/overlays/toast';
 import { Loaded } from '../../components/states/Loaded';
-import { VIEWS } from '../timetable/useGrid';
+import { VIEWS } from '../../components/week/views';
 import { htmlOf } from './paper/html';
 import { weeksOf } from './paper/pages';
 import { printHtml } from './paper/print';

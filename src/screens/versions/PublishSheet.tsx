@@ -2,6 +2,7 @@ import {
   MOST_DAYS_AHEAD,
   publicationSchema,
 } from '@chalkweek/contract/api/publishing';
+import { addDays } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import { useStartGeneration } from '../../api/generation';
@@ -18,9 +19,8 @@ import { FormSheet } from '../../components/overlays/FormSheet';
 import { toast } from '../../components/overlays/toast';
 import { Text } from '../../components/Text';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useMembership } from '../../session/useSession';
 import { tones } from '../../theme/tokens';
-import { addDays, todayIn } from '../../utils/dates';
+import { useToday } from '../cover/useToday';
 import type { VersionSheetProps } from './types';
 
 function BrokenRules({
@@ -71,7 +71,7 @@ function Consequences() {
 
 export function PublishSheet({ version, onClose }: VersionSheetProps) {
   const { t } = useTranslation();
-  const today = todayIn(useMembership().timezone ?? 'UTC');
+  const today = useToday();
   const { mutateAsync: publish, error } = usePublishVersion();
   const form = useApiForm(publicationSchema, {
     defaultValues: { startDate: today },

@@ -1,4 +1,5 @@
 import type { VersionSummary } from '@chalkweek/contract/api/versions';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -8,7 +9,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/Text';
 import { useIsWide } from '../../hooks/useIsWide';
 import { linkTo } from '../../navigation/linkTo';
-import { formatDate, formatInstant } from '../../utils/dates';
+import { formatInstant } from '../../utils/dates';
 
 const LOOKS = {
   draft: { tone: 'warning', icon: 'pencil-outline' },

@@ -8,8 +8,7 @@ import { Screen } from '../../components/screen/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Loaded } from '../../components/states/Loaded';
 import { linkTo } from '../../navigation/linkTo';
-import { useMembership } from '../../session/useSession';
-import { todayIn } from '../../utils/dates';
+import { useToday } from '../cover/useToday';
 import { useVersionSheets } from './useVersionSheets';
 import { VersionRow } from './VersionRow';
 
@@ -25,7 +24,7 @@ const inOrderOfPublishing = (versions: VersionSummary[]) =>
 function VersionList({ versions }: { versions: VersionSummary[] }) {
   const { t } = useTranslation();
   const { sheet, openMenu, openPublish } = useVersionSheets();
-  const today = todayIn(useMembership().timezone ?? 'UTC');
+  const today = useToday();
   const inUse = holdingOn(inOrderOfPublishing(versions), today);
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Absence, MissedLesson } from '@chalkweek/contract/api/cover';
 import { unique } from '@chalkweek/contract/collections';
 import { courseText, leaveText } from '@chalkweek/contract/coverPhrases';
-import { listOf } from '@chalkweek/contract/phrases';
+import { factLine, listOf } from '@chalkweek/contract/phrases';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,6 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column, Divider, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { detailLine } from '../../../components/week/wording';
 import { space } from '../../../theme/tokens';
 import { CancelSubstitution } from '../CancelSubstitution';
 import { CancelLeave } from '../leave/LeaveActions';
@@ -83,12 +82,10 @@ export function AbsenceCard({
               </Text>
             )}
             <Text variant="caption" muted>
-              {detailLine({
-                details: [
-                  leave.reason || t(`cover.leave.kinds.${leave.kind}`),
-                  leaveText(leave),
-                ],
-              })}
+              {factLine(
+                leave.reason || t(`cover.leave.kinds.${leave.kind}`),
+                leaveText(leave),
+              )}
             </Text>
           </Column>
           <CancelLeave leave={leave} />

@@ -1,4 +1,5 @@
 import { plausibleDateSchema } from '@chalkweek/contract/api/leave';
+import { addDays } from '@chalkweek/contract/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,6 @@ import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/fields/DateField';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout';
-import { addDays } from '../../../utils/dates';
 
 interface Props {
   date: string;

@@ -1,5 +1,7 @@
 import type { Candidate, MissedLesson } from '@chalkweek/contract/api/cover';
+import { formatDate } from '@chalkweek/contract/calendar';
 import { courseText, slotText } from '@chalkweek/contract/coverPhrases';
+import { factLine } from '@chalkweek/contract/phrases';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -12,10 +14,8 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { Loaded } from '../../../components/states/Loaded';
 import { Text } from '../../../components/Text';
-import { detailLine } from '../../../components/week/wording';
 import { useSchoolId } from '../../../session/useSession';
 import { colours } from '../../../theme/tokens';
-import { formatDate } from '../../../utils/dates';
 
 const SHOWN_AT_A_TIME = 20;
 
@@ -30,18 +30,16 @@ function CandidateRow({ candidate, missed, busy, onPress }: RowProps) {
   const { t } = useTranslation();
   const { teacherId, name, teachesSubject, periods } = candidate;
   const score = Number(candidate.score.toFixed(1));
-  const why = detailLine({
-    details: [
-      teachesSubject
-        ? t('cover.suggest.teaches', { subject: missed.lesson.subjectName })
-        : t('cover.suggest.otherSubject'),
-      t('cover.suggest.load', {
-        periods,
-        maximum: candidate.maxPeriodsPerWeek,
-      }),
-      t('cover.suggest.covers', { count: candidate.coversThisWeek }),
-    ],
-  });
+  const why = factLine(
+    teachesSubject
+      ? t('cover.suggest.teaches', { subject: missed.lesson.subjectName })
+      : t('cover.suggest.otherSubject'),
+    t('cover.suggest.load', {
+      periods,
+      maximum: candidate.maxPeriodsPerWeek,
+    }),
+    t('cover.suggest.covers', { count: candidate.coversThisWeek }),
+  );
   const trailing = busy ? (
     <ActivityIndicator aria-hidden color={colours.primary} />
   ) : (
@@ -100,9 +98,7 @@ export function SuggestSheet({ missed, date, onClose }: Props) {
   return (
     <Sheet
       title={t('cover.suggest.title', { course: courseText(lesson) })}
-      subtitle={detailLine({
-        details: [formatDate(date), slotText(lesson.slot)],
-      })}
+      subtitle={factLine(formatDate(date), slotText(lesson.slot))}
       onClose={onClose}
     >
       <Loaded query={query}>

@@ -3,6 +3,7 @@ import {
   type Closure,
   closureSchema,
 } from '@chalkweek/contract/api/cover';
+import { addDays } from '@chalkweek/contract/calendar';
 import { datesText } from '@chalkweek/contract/coverPhrases';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,6 @@ import { Loaded } from '../../../components/states/Loaded';
 import { Text } from '../../../components/Text';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useSchoolId } from '../../../session/useSession';
-import { addDays } from '../../../utils/dates';
 import { DateRangeFields } from './DateRangeFields';
 
 /** Joins neighbouring dates that have the same note. */

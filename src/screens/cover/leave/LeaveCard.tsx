@@ -1,12 +1,12 @@
 import type { Leave } from '@chalkweek/contract/api/leave';
 import { leaveText } from '@chalkweek/contract/coverPhrases';
+import { factLine } from '@chalkweek/contract/phrases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { IconPlate } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { detailLine } from '../../../components/week/wording';
 import type { Tone } from '../../../theme/tokens';
 import { LinkedCard } from '../LinkedCard';
 import { AnswerRequest, CancelLeave } from './LeaveActions';
@@ -48,7 +48,7 @@ export function LeaveLine({ leave, name, when, badge, action }: LineProps) {
           {name ? <Text variant="strong">{name}</Text> : null}
           <Text variant={name ? 'body' : 'strong'}>{when}</Text>
           <Text variant="caption" muted>
-            {detailLine({ details: [t(`cover.leave.kinds.${kind}`), reason] })}
+            {factLine(t(`cover.leave.kinds.${kind}`), reason)}
           </Text>
         </Column>
         {badge}

@@ -6,15 +6,8 @@ import { Divider, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/lists/ListRow';
 import { linkTo } from '../../../navigation/linkTo';
 import { ROUTES } from '../../../navigation/routes';
+import { EDITED_ON } from '../../setup/editedOn';
 import { StatusCard } from '../StatusCard';
-
-const SET_UP_ON = {
-  timings: 'Timings',
-  subjects: 'Subjects',
-  classes: 'Classes',
-  teachers: 'Teachers',
-  requirements: 'Constraints',
-} as const;
 
 export function MissingParts({ check }: { check: SetupCheck }) {
   const { t } = useTranslation();
@@ -31,10 +24,10 @@ export function MissingParts({ check }: { check: SetupCheck }) {
         <ListRow
           key={part}
           flat
-          icon={ROUTES[SET_UP_ON[part]].icon}
-          title={t(`common.screens.${SET_UP_ON[part]}`)}
+          icon={ROUTES[EDITED_ON[part]].icon}
+          title={t(`common.screens.${EDITED_ON[part]}`)}
           subtitle={t(`generate.precheck.parts.${part}`)}
-          {...linkTo(SET_UP_ON[part])}
+          {...linkTo(EDITED_ON[part])}
         />
       ))}
       {check.missing.includes('requirements') && (

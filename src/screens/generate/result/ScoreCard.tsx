@@ -1,5 +1,6 @@
 import {
   type Score,
+  SCORE_PARTS,
   SCORE_WEIGHTS,
   type ScorePart,
 } from '@chalkweek/contract/timetable';
@@ -15,8 +16,6 @@ import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { colours, radii, space, tones } from '../../../theme/tokens';
 import type { Standing } from './standing';
-
-const PARTS = Object.keys(SCORE_WEIGHTS) as ScorePart[];
 
 function Bearers({ standing, part }: { standing: Standing; part: ScorePart }) {
   const { t } = useTranslation();
@@ -79,8 +78,8 @@ export function ScoreCard({ score, firstPenalty, standing }: Props) {
   const pointsOf = (part: ScorePart) => score[part] * SCORE_WEIGHTS[part];
   // Worst first, but not while the figures change: the parts would jump about.
   const parts = standing
-    ? [...PARTS].sort((a, b) => pointsOf(b) - pointsOf(a))
-    : PARTS;
+    ? [...SCORE_PARTS].sort((a, b) => pointsOf(b) - pointsOf(a))
+    : SCORE_PARTS;
   return (
     <Card title={t('generate.score.title')}>
       <Penalty penalty={score.penalty} first={firstPenalty} />

@@ -1,9 +1,9 @@
-import { listOf } from '@chalkweek/contract/phrases';
+import { factLine, listOf } from '@chalkweek/contract/phrases';
 import { namesOf } from '@chalkweek/engine/names';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowsScreen } from '../rows/RowsScreen';
-import { closureFact, factLine } from '../wording';
+import { closureFact } from '../wording';
 import { ClassSheet } from './ClassSheet';
 
 export default function ClassesScreen() {

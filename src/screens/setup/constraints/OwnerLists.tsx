@@ -1,3 +1,4 @@
+import { factLine } from '@chalkweek/contract/phrases';
 import type { Requirement } from '@chalkweek/contract/school';
 import { namesOf } from '@chalkweek/engine/names';
 import type { ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { SearchList } from '../../../components/lists/SearchList';
 import { openScreen } from '../../../navigation/navigationRef';
 import { NoRows } from '../rows/NoRows';
-import { closureFact, factLine, nameOf, optionsOf } from '../wording';
+import { closureFact, nameOf, optionsOf } from '../wording';
 import { FlagBanners, ProblemCount, useFlags } from './findings';
 import { RequirementRow } from './RequirementRow';
 

@@ -1,4 +1,4 @@
-import { listOf } from '@chalkweek/contract/phrases';
+import { factLine, listOf } from '@chalkweek/contract/phrases';
 import type { Requirement } from '@chalkweek/contract/school';
 import { namesOf } from '@chalkweek/engine/names';
 import type { SchoolIndex } from '@chalkweek/engine/schoolIndex';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/Text';
-import { closureFact, factLine } from '../wording';
+import { closureFact } from '../wording';
 import type { Flag } from './findings';
 
 interface Props {

@@ -1,10 +1,11 @@
+import { factLine } from '@chalkweek/contract/phrases';
 import type { Teacher } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { namesOf } from '@chalkweek/engine/names';
 import type { SchoolIndex } from '@chalkweek/engine/schoolIndex';
 import { useMemo } from 'react';
 import { sortNaturally } from '../../../utils/names';
-import { factLine, nameOf, optionsOf } from '../wording';
+import { nameOf, optionsOf } from '../wording';
 
 /** Those who teach the subject come first. */
 function teacherOptions({ school, subjects }: SchoolIndex, subjectId: string) {

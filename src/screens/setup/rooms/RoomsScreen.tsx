@@ -1,7 +1,8 @@
+import { factLine } from '@chalkweek/contract/phrases';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowsScreen } from '../rows/RowsScreen';
-import { closureFact, factLine } from '../wording';
+import { closureFact } from '../wording';
 import { RoomSheet } from './RoomSheet';
 
 export default function RoomsScreen() {

@@ -3,26 +3,19 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { openScreen } from '../../../navigation/navigationRef';
 import { ROUTES } from '../../../navigation/routes';
-
-const SCREENS = {
-  subjects: 'Subjects',
-  classes: 'Classes',
-  rooms: 'Rooms',
-  teachers: 'Teachers',
-  requirements: 'Constraints',
-} as const;
+import { EDITED_ON } from '../editedOn';
 
 export function NoRows({
   list,
   onAdd,
 }: {
-  list: keyof typeof SCREENS;
+  list: keyof typeof EDITED_ON;
   onAdd: () => void;
 }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={ROUTES[SCREENS[list]].icon}
+      icon={ROUTES[EDITED_ON[list]].icon}
       title={t(`setup.${list}.emptyTitle`)}
       message={t(`setup.${list}.emptyMessage`)}
     >

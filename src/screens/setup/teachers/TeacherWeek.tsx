@@ -8,31 +8,17 @@ import { Banner } from '../../../components/Banner';
 import { Section } from '../../../components/Card';
 import { Loaded } from '../../../components/states/Loaded';
 import { daysOf } from '../../../components/week/days';
+import { describerFor } from '../../../components/week/views';
 import { Week } from '../../../components/week/Week';
 
 function cellsOf(
   { school, lessons }: ReplyOf<typeof getVersion>,
   teacherId: string,
 ) {
-  const { requirements, subjects, classes, rooms } = indexSchool(school);
+  const describe = describerFor(indexSchool(school), 'teacher');
   const own = lessons.filter(lesson => lesson.teacherId === teacherId);
   return (time: Time) => ({
-    lessons: own
-      .filter(lesson => sameTime(lesson, time))
-      .flatMap(({ requirementId, roomId = '' }) => {
-        const row = requirements.get(requirementId);
-        const subject = row && subjects.get(row.subjectId);
-        return subject
-          ? {
-              ...subject,
-              title: subject.name,
-              details: [
-                classes.get(row.classId)?.name,
-                rooms.get(roomId)?.name,
-              ],
-            }
-          : [];
-      }),
+    lessons: own.filter(lesson => sameTime(lesson, time)).map(describe),
   });
 }
 

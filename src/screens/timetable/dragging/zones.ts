@@ -10,7 +10,7 @@ export interface Point {
 }
 
 /** Where a drag can start or end. */
-export type Zone =
+type Zone =
   | { kind: 'period'; time: Time }
   | { kind: 'waiting'; piece: Piece }
   | { kind: 'tray' };

@@ -1,5 +1,5 @@
 import { MOST_EDITED_LESSONS } from '@chalkweek/contract/api/edits';
-import { SCORE_WEIGHTS, type ScorePart } from '@chalkweek/contract/timetable';
+import { SCORE_PARTS, SCORE_WEIGHTS } from '@chalkweek/contract/timetable';
 import { describeViolation } from '@chalkweek/engine/rules/describe';
 import type { Violation } from '@chalkweek/engine/rules/violation';
 import { describeScorePart } from '@chalkweek/engine/score/bearers';
@@ -16,8 +16,6 @@ import { space } from '../../../theme/tokens';
 import type { Grid } from '../useGrid';
 import type { Check } from './useCheck';
 import type { Editor } from './useEditor';
-
-const PARTS = Object.keys(SCORE_WEIGHTS) as ScorePart[];
 
 export interface CheckSheetProps {
   grid: Grid;
@@ -93,7 +91,7 @@ export function CheckSheet({ grid, editor, check, onClose }: CheckSheetProps) {
         </Text>
       }
     >
-      {PARTS.map(part => (
+      {SCORE_PARTS.map(part => (
         <Row key={part}>
           <Text grow muted={score[part] === 0}>
             {describeScorePart(part, score[part])}

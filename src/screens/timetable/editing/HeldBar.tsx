@@ -1,3 +1,4 @@
+import { unique } from '@chalkweek/contract/collections';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -104,7 +105,7 @@ export function HeldBar({ grid, editor, zones, held, aimed, fault }: Props) {
           grid={grid}
           title={t('grid.lesson.change')}
           subtitle={t('grid.lesson.teacherNote')}
-          lessons={[...new Set([...face, ...piece.lessons])]}
+          lessons={unique([...face, ...piece.lessons])}
           renderFields={lessons => (
             <LessonFields
               grid={grid}

@@ -1,8 +1,9 @@
 import type { Version } from '@chalkweek/contract/api/versions';
+import { formatDate } from '@chalkweek/contract/calendar';
+import { factLine } from '@chalkweek/contract/phrases';
 import { t } from '@chalkweek/contract/words';
 import escape from 'escape-html';
 import { colours } from '../../../theme/tokens';
-import { formatDate } from '../../../utils/dates';
 import { documentName } from './documentName';
 import { METRICS, TABLE, typeSizeFor } from './fit';
 import type { PageCell, PageRow, WeekPage } from './pages';
@@ -34,7 +35,7 @@ td.none { background: ${colours.border} }
 const lessonHtml = ({
   subject,
   details,
-  colour = colours.outline,
+  colour,
 }: PageCell['lessons'][number]) =>
   `<p class="lesson" style="border-color:${escape(colour)}"><b>${escape(subject)}</b> ${escape(details)}</p>`;
 
@@ -65,13 +66,11 @@ const pageHtml = (page: WeekPage, source: string) => `<section>
 /** A document that prints each week on a page of its own. */
 export function htmlOf(version: Version, pages: WeekPage[]) {
   const { status, startDate } = version;
-  const source = [
+  const source = factLine(
     documentName(version),
     status !== 'published' && t(`versions.statuses.${status}`),
     startDate && t('versions.from', { date: formatDate(startDate) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return `<!doctype html>
 <html lang="en">
 <head><meta charset="utf-8"><title>${escape(documentName(version))}</title><style>${STYLE}</style></head>

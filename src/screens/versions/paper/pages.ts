@@ -4,18 +4,15 @@ import { weekdayName } from '@chalkweek/contract/phrases';
 import type { Slot } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
 import { indexTimetable } from '@chalkweek/engine/edit/timetable';
-import { namesOf } from '@chalkweek/engine/names';
 import { indexSchool, timeKey } from '@chalkweek/engine/schoolIndex';
 import { daysOf, rowsOf } from '../../../components/week/days';
+import {
+  describerFor,
+  lessonsIn,
+  ownersIn,
+  type WeekView,
+} from '../../../components/week/views';
 import { detailLine, spanOf } from '../../../components/week/wording';
-import { sortNaturally } from '../../../utils/names';
-
-const TABLES = {
-  class: 'classes',
-  teacher: 'teachers',
-  room: 'rooms',
-} as const;
-type OwnerKind = keyof typeof TABLES;
 
 interface Period {
   label: string;
@@ -27,7 +24,7 @@ export interface PageCell {
   kind?: Slot['kind'];
   /** A break's name, or the name and times of a period that differs from its row's. */
   caption?: string;
-  lessons: { subject: string; details: string; colour?: string }[];
+  lessons: { subject: string; details: string; colour: string }[];
 }
 
 export interface PageRow {
@@ -61,36 +58,24 @@ function captionBeside(usual: Slot, slot: Slot) {
   return slot.kind === 'teaching' ? undefined : slot.label;
 }
 
-/** The weeks of one kind in a version: whose they are, and each as a page. */
-export function weeksOf({ school, lessons }: Version, kind: OwnerKind) {
+/** The weeks of one view in a version: whose they are, and each as a page. */
+export function weeksOf({ school, lessons }: Version, view: WeekView) {
   const index = indexSchool(school);
-  const names = namesOf(index);
+  const describeOne = describerFor(index, view);
   const timetable = indexTimetable(index, lessons);
   const days = daysOf(school).filter(({ slots }) => slots.length > 0);
   const rows = rowsOf(days).map(slots => ({ slots, usual: commonest(slots) }));
-  const lessonsOf = (id: string) => timetable.of(TABLES[kind], id);
-
-  function detailsOf({ requirementId, teacherId, roomId }: Lesson) {
-    const classId = index.requirements.get(requirementId)?.classId ?? '';
-    const parts = {
-      class: names.class(classId),
-      teacher: names.teacher(teacherId),
-      room: roomId && names.room(roomId),
-    };
-    return detailLine({
-      details: Object.values({ ...parts, [kind]: undefined }),
-    });
-  }
-
-  const subjectOf = ({ requirementId }: Lesson) =>
-    index.requirements.get(requirementId)?.subjectId ?? '';
+  const lessonsOf = (id: string) => lessonsIn(timetable, view, id);
 
   const describe = (together: Lesson[] = []) =>
-    Array.from(groupBy(together, subjectOf), ([subjectId, own]) => ({
-      subject: names.subject(subjectId),
-      details: unique(own.map(detailsOf)).join(', '),
-      colour: index.subjects.get(subjectId)?.colour,
-    }));
+    Array.from(
+      groupBy(together.map(describeOne), ({ title }) => title),
+      ([subject, own]) => ({
+        subject,
+        details: unique(own.map(detailLine)).join(', '),
+        colour: own[0].colour,
+      }),
+    );
 
   function pageOf({ id, name }: { id: string; name: string }): WeekPage {
     const at = groupBy(lessonsOf(id), timeKey);
@@ -111,19 +96,12 @@ export function weeksOf({ school, lessons }: Version, kind: OwnerKind) {
     };
   }
 
-  const owners =
-    kind === 'class'
-      ? school.classes.filter(group => !group.isCombination)
-      : school[TABLES[kind]];
   return {
-    owners: sortNaturally(
-      owners.map(({ id, name }) => ({
-        id,
-        name,
-        hasLessons: lessonsOf(id).length > 0,
-      })),
-      ({ name }) => name,
-    ),
+    owners: ownersIn(school, view).map(({ id, name }) => ({
+      id,
+      name,
+      hasLessons: lessonsOf(id).length > 0,
+    })),
     pageOf,
   };
 }
