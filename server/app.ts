@@ -10,6 +10,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { FEATURES } from './features';
 import { serveAppLinks } from './http/appLinks';
 import { handleError } from './http/errorHandler';
+import { limitJsonBodies } from './http/jsonBodies';
 import { notFound } from './http/refusal';
 import { compileSerializer, compileValidator } from './http/validation';
 import { serveWebApp } from './http/web';
@@ -60,6 +61,7 @@ export function buildApp(
     frameworkErrors: handleError,
   });
   app.decorate('services', services);
+  limitJsonBodies(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);

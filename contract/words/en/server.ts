@@ -16,6 +16,7 @@ export const server = {
   unreadable:
     'The request could not be read. Send valid JSON to a valid address.',
   tooLarge: 'This is too large. The most that can be sent is {{megabytes}} MB.',
+  tooManyItems: 'This holds more items than any school can have.',
   unavailable: 'Chalkweek cannot reach its database. Try again in a moment.',
   fault: 'Something went wrong on the server. Try again.',
   schoolNotEmpty:
@@ -37,6 +38,8 @@ export const server = {
     interrupted: 'The run was interrupted on the server. Run it again.',
     timingsChanged: 'The timings changed during this run. Run it again.',
     neverStarted: 'The server was not free to start this run. Run it again.',
+    stillImproving:
+      'A run is still changing this draft. Wait for it, or choose Take it now on Generate.',
     nothingToTake: 'There is no valid timetable to take yet.',
     noAttempt: 'This run has no attempt to open.',
     setupChanged:
