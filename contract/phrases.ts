@@ -26,5 +26,5 @@ export function listOf(
 }
 
 /** One line from the facts that apply. */
-export const factLine = (...facts: (string | false | 0 | undefined)[]) =>
+export const factLine = (...facts: (string | false | 0 | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');

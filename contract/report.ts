@@ -1,15 +1,8 @@
 import * as z from 'zod';
-import { idSchema } from './school';
+import { idSchema, ROW_LISTS } from './school';
 import type { Lesson, Score } from './timetable';
 
-const tableSchema = z.enum([
-  'templates',
-  'subjects',
-  'rooms',
-  'classes',
-  'teachers',
-  'requirements',
-]);
+const tableSchema = z.enum(ROW_LISTS);
 
 /** `set` replaces those fields of the row, and null removes one. */
 export const changeSchema = z.object({

@@ -98,6 +98,16 @@ export const schoolShape = z.object({
   requirements: z.array(requirementSchema).max(LIMITS.requirements),
 });
 
+/** The lists whose rows have ids. */
+export const ROW_LISTS = [
+  'templates',
+  'subjects',
+  'rooms',
+  'classes',
+  'teachers',
+  'requirements',
+] as const;
+
 export type Time = z.infer<typeof timeSchema>;
 export type Slot = z.infer<typeof slotSchema>;
 export type Template = z.infer<typeof templateSchema>;

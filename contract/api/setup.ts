@@ -7,6 +7,7 @@ import {
   idSchema,
   requirementSchema,
   roomSchema,
+  ROW_LISTS,
   schoolShape,
   subjectSchema,
   teacherSchema,
@@ -42,15 +43,6 @@ const setupSchema = schoolShape.extend({
   teachers: z.array(teacherSchema.extend(stamp)),
   requirements: z.array(requirementSchema.extend(stamp)),
 });
-
-export const ROW_LISTS = [
-  'templates',
-  'subjects',
-  'rooms',
-  'classes',
-  'teachers',
-  'requirements',
-] as const;
 
 export type RowList = (typeof ROW_LISTS)[number];
 export type Setup = z.infer<typeof setupSchema>;

@@ -1,11 +1,12 @@
 import { byId, groupBy, sumBy } from '../collections';
 import { LIMITS } from '../limits';
-import type {
-  ClassGroup,
-  Requirement,
-  School,
-  Template,
-  Time,
+import {
+  type ClassGroup,
+  type Requirement,
+  ROW_LISTS,
+  type School,
+  type Template,
+  type Time,
 } from '../school';
 import { t } from '../words';
 import {
@@ -19,16 +20,7 @@ import {
   type FieldProblem,
 } from './rowChecks';
 
-const TABLES = [
-  'templates',
-  'subjects',
-  'rooms',
-  'classes',
-  'teachers',
-  'requirements',
-] as const;
-
-type Referable = Exclude<(typeof TABLES)[number], 'requirements'>;
+type Referable = Exclude<(typeof ROW_LISTS)[number], 'requirements'>;
 
 /** The positions of the values that came earlier too. */
 function repeats(values: readonly (string | number)[]) {
@@ -76,7 +68,7 @@ function* wholeSchoolProblems(school: School): Generator<FieldProblem> {
       message: t('schoolFile.tooManyLessons', { total, limit: LIMITS.lessons }),
     };
   }
-  for (const table of TABLES) {
+  for (const table of ROW_LISTS) {
     const ids = school[table].map(row => row.id);
     for (const position of repeats(ids)) {
       yield {

@@ -2,7 +2,7 @@ import type { Teacher } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { invalid } from '../http/refusal';
+import { invalidField } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
 import { enqueue } from '../queue/queues';
 import { teachers } from '../setup/tables';
@@ -126,8 +126,7 @@ export async function refuseSharedAddress(
       ),
     );
   if (!other) return;
-  const email = t('accounts.refused.sharedAddress', other);
-  throw invalid(email, { email });
+  throw invalidField('email', t('accounts.refused.sharedAddress', other));
 }
 
 /**

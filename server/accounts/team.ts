@@ -7,7 +7,7 @@ import type { Teacher } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
-import { conflict, found, invalid } from '../http/refusal';
+import { conflict, found, invalid, invalidField } from '../http/refusal';
 import { changeSetup } from '../setup/changeSetup';
 import { teachers } from '../setup/tables';
 import {
@@ -61,9 +61,6 @@ export async function findMember(db: Queryable, schoolId: string, id: string) {
 
 type FoundMember = Awaited<ReturnType<typeof findMember>>;
 
-const fault = (field: string, message: string) =>
-  invalid(message, { [field]: message });
-
 async function refuseLastAdmin(
   tx: Transaction,
   schoolId: string,
@@ -102,7 +99,7 @@ async function prepareRole(
     eq(memberships.teacherId, teacherId),
   );
   if (holder)
-    throw fault(
+    throw invalidField(
       'teacherId',
       t('accounts.refused.teacherTaken', { email: holder.email }),
     );
@@ -111,7 +108,7 @@ async function prepareRole(
   const saved = await changeSetup(tx, schoolId, school => {
     const teacher = school.teachers.find(isWanted);
     if (!teacher)
-      throw fault('teacherId', t('accounts.refused.unknownTeacher'));
+      throw invalidField('teacherId', t('accounts.refused.unknownTeacher'));
     if (addressOf(teacher) !== email) teacher.email = email;
     return school;
   });

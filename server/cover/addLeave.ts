@@ -2,16 +2,13 @@ import type { LeaveRequest, NewLeave } from '@chalkweek/contract/api/leave';
 import { partDayChoices } from '@chalkweek/contract/leaveRules';
 import { t } from '@chalkweek/contract/words';
 import { and, eq } from 'drizzle-orm';
-import { invalid } from '../http/refusal';
+import { invalidField } from '../http/refusal';
 import { teachers } from '../setup/tables';
 import { type CoverChange, markSchedulesChanged } from './context';
 import { releaseFromDuties } from './leaveEffects';
 import { tellAdminsOfLeave, tellTeacherOfLeave } from './leaveNotices';
 import { loadCalendar } from './schoolCalendar';
 import { leaves } from './tables';
-
-const refuseField = (field: keyof NewLeave, reason: string) =>
-  invalid(reason, { [field]: reason });
 
 async function pickedSlots({ tx, school }: CoverChange, leave: NewLeave) {
   if (!leave.slotIndexes) return null;
@@ -20,11 +17,11 @@ async function pickedSlots({ tx, school }: CoverChange, leave: NewLeave) {
     to: leave.endDate,
   });
   const { slots, problem } = partDayChoices(timetables, leave);
-  if (problem) throw refuseField('slotIndexes', problem);
+  if (problem) throw invalidField('slotIndexes', problem);
   const wanted = new Set(leave.slotIndexes);
   const picked = slots.filter(({ index }) => wanted.has(index));
   if (picked.length < wanted.size)
-    throw refuseField('slotIndexes', t('cover.refused.unknownSlot'));
+    throw invalidField('slotIndexes', t('cover.refused.unknownSlot'));
   return picked;
 }
 
@@ -41,7 +38,7 @@ async function insertLeave(
       and(eq(teachers.schoolId, school.id), eq(teachers.id, leave.teacherId)),
     );
   if (!teacher)
-    throw refuseField('teacherId', t('cover.refused.unknownTeacher'));
+    throw invalidField('teacherId', t('cover.refused.unknownTeacher'));
   const [row] = await tx
     .insert(leaves)
     .values({

@@ -6,6 +6,7 @@ import {
   weekStartOf,
 } from '@chalkweek/contract/calendar';
 import { groupBy } from '@chalkweek/contract/collections';
+import { nameOrder } from '@chalkweek/contract/nameOrder';
 import { t } from '@chalkweek/contract/words';
 import type { Queryable } from '../db/database';
 import { conflict } from '../http/refusal';
@@ -49,13 +50,11 @@ function candidateOf(
   return { ...facts, score: scoreOf(facts) };
 }
 
-const names = new Intl.Collator('en', { numeric: true });
-
 const bestFirst = (a: Candidate, b: Candidate) =>
   Number(b.teachesSubject) - Number(a.teachesSubject) ||
   b.score - a.score ||
-  names.compare(a.name, b.name) ||
-  names.compare(a.teacherId, b.teacherId);
+  nameOrder.compare(a.name, b.name) ||
+  nameOrder.compare(a.teacherId, b.teacherId);
 
 /** A lesson on a date, with that week's cover and everyone who is free to take it. */
 export async function loadVacancy(

@@ -1,5 +1,6 @@
 import type { CoverDay, MissedLesson } from '@chalkweek/contract/api/cover';
 import { groupBy } from '@chalkweek/contract/collections';
+import { nameOrder } from '@chalkweek/contract/nameOrder';
 import { and, eq, ne } from 'drizzle-orm';
 import { type Clock, schoolToday } from '../clock';
 import type { Queryable } from '../db/database';
@@ -63,6 +64,6 @@ export async function loadCoverDay(
         leave: leave.map(asLeave),
         lessons: missed.map(withCover),
       }))
-      .sort((a, b) => a.teacherName.localeCompare(b.teacherName)),
+      .sort((a, b) => nameOrder.compare(a.teacherName, b.teacherName)),
   };
 }

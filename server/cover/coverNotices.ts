@@ -2,8 +2,7 @@ import { formatDate } from '@chalkweek/contract/calendar';
 import { courseText, dutyText } from '@chalkweek/contract/coverPhrases';
 import { t } from '@chalkweek/contract/words';
 import { queueMail } from '../mail/queueMail';
-import { notify } from '../notifications/notify';
-import { notifyTeachers } from '../notifications/notifyTeachers';
+import { notify, notifyTeachers } from '../notifications/notify';
 import type { CoverChange } from './context';
 import type { SubstitutionRow } from './tables';
 

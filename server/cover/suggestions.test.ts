@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { changeSetup } from '../setup/changeSetup';
+import { editing } from '../setup/test/editing';
 import { serverForSuite } from '../test/suite';
 import { coverSchool, FRIDAY, MONDAY, TUESDAY } from './test/coverSchool';
 
@@ -104,6 +105,24 @@ test('unavailability keeps its period when the timings change after publishing',
     }));
     teachers.at(-1).unavailable = [{ weekday: 1, slotIndex: 4 }];
   });
+  expect(ids(await school.suggest(2))).not.toContain('fay');
+  expect(ids(await school.suggest(3))).toContain('fay');
+});
+
+test('unavailability keeps its period when an assembly pushes the day back', async () => {
+  const school = await adaAwayAllWeek();
+  const anHourOn = clock =>
+    `${+clock.slice(0, 2) + 1}${clock.slice(2)}`.padStart(5, '0');
+  const slots = [
+    { label: 'Assembly', start: '08:00', end: '08:50', kind: 'activity' },
+    ...school.setup.templates[0].slots.map(slot => ({
+      ...slot,
+      start: anHourOn(slot.start),
+      end: anHourOn(slot.end),
+    })),
+  ];
+  const saved = await editing(school).edit('templates', 'full', { slots });
+  expect(saved.statusCode).toBe(200);
   expect(ids(await school.suggest(2))).not.toContain('fay');
   expect(ids(await school.suggest(3))).toContain('fay');
 });

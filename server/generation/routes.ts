@@ -17,7 +17,7 @@ import {
   takeResult,
 } from './actions';
 import { readJob, readLatestJob, withJob } from './jobs';
-import { rememberPrechecks } from './prechecks';
+import { readPrecheck } from './prechecks';
 import { startJob } from './start';
 
 const jobOf = ({ params, school }: Call<typeof getJob>) => ({
@@ -27,9 +27,8 @@ const jobOf = ({ params, school }: Call<typeof getJob>) => ({
 
 export function generationRoutes(app: FastifyInstance) {
   const { db } = app.services;
-  const precheckOf = rememberPrechecks(db);
 
-  route(app, getPrecheck, ({ school }) => precheckOf(school.id));
+  route(app, getPrecheck, ({ school }) => readPrecheck(db, school.id));
 
   route(app, startGeneration, ({ school, caller, body }) =>
     db.transaction(tx =>

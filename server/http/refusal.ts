@@ -29,6 +29,10 @@ export const stale = (current: unknown) =>
 export const invalid = (reason: string, fields?: ErrorBody['fields']) =>
   new Refusal(422, { reason, fields });
 
+/** For a message that is a whole sentence, and so can be the reason too. */
+export const invalidField = (field: string, message: string) =>
+  invalid(message, { [field]: message });
+
 /** A 422 whose reason is the first field's message. */
 export function invalidFields(fields: Record<string, string>) {
   const [[field, message]] = Object.entries(fields);

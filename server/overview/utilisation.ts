@@ -1,3 +1,5 @@
+import { sumBy } from '@chalkweek/contract/collections';
+
 interface Load {
   assigned: number;
   maximum: number;
@@ -15,6 +17,5 @@ export function utilisationOf(load: Load) {
 export function averageUtilisation(loads: Load[]) {
   const teaching = loads.filter(({ maximum }) => maximum > 0);
   if (teaching.length === 0) return null;
-  const total = teaching.reduce((sum, load) => sum + perCent(load), 0);
-  return Math.round(total / teaching.length);
+  return Math.round(sumBy(teaching, perCent) / teaching.length);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '@chalkweek/contract/collections';
 import type { School } from '@chalkweek/contract/school';
 
 export const countSetup = (school: School) => ({
@@ -7,8 +8,5 @@ export const countSetup = (school: School) => ({
   classes: school.classes.length,
   teachers: school.teachers.length,
   requirements: school.requirements.length,
-  periods: school.requirements.reduce(
-    (sum, row) => sum + row.periodsPerWeek,
-    0,
-  ),
+  periods: sumBy(school.requirements, row => row.periodsPerWeek),
 });

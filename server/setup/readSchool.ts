@@ -8,28 +8,39 @@ import { found } from '../http/refusal';
 import { schools } from '../organisations/tables';
 import { loadSchool, SETUP_LISTS } from './loadSchool';
 
-const recent = new LRUCache<string, { stamp: string; school: School }>({
+export interface Revision {
+  /** It is read first, so the set-up is never older than this says. */
+  setupRevision: number;
+  school: School;
+}
+
+const recent = new LRUCache<string, Revision & { stamp: string }>({
   maxSize: 5 * LIMITS.requirements,
   sizeCalculation: ({ school }) =>
     1 + sumBy(SETUP_LISTS, list => school[list].length),
 });
 
 /**
- * Today's set-up, for a caller that will not change the object. The last copy
+ * Today's set-up, for a caller that will not change the object. The same one
  * serves again only while the database shows that the school has not changed.
  */
-export async function readSchool(
+export async function readRevision(
   db: Queryable,
   schoolId: string,
-): Promise<School> {
+): Promise<Revision> {
+  // A revision that was rolled back is given out again, but not at the same instant.
   const [row] = await db
-    .select({ revision: schools.setupRevision, at: schools.updatedAt })
+    .select({ setupRevision: schools.setupRevision, at: schools.updatedAt })
     .from(schools)
     .where(eq(schools.id, schoolId));
   const stamp = JSON.stringify(found(row));
   const kept = recent.get(schoolId);
-  if (kept?.stamp === stamp) return kept.school;
+  if (kept?.stamp === stamp) return kept;
   const school = await loadSchool(db, schoolId);
-  recent.set(schoolId, { stamp, school });
-  return school;
+  const revision = { stamp, setupRevision: row.setupRevision, school };
+  recent.set(schoolId, revision);
+  return revision;
 }
+
+export const readSchool = async (db: Queryable, schoolId: string) =>
+  (await readRevision(db, schoolId)).school;

@@ -13,11 +13,8 @@ import {
   type SchoolIndex,
   teachingDays,
 } from '@chalkweek/engine/schoolIndex';
-import { found, invalid } from '../http/refusal';
+import { found, invalid, invalidField } from '../http/refusal';
 import { upsert } from './rows';
-
-const refusal = (field: string, message: string) =>
-  invalid(message, { [field]: message });
 
 function withDefaults(
   index: SchoolIndex,
@@ -26,7 +23,7 @@ function withDefaults(
 ): Requirement {
   const allowDouble = Boolean(given.allowDouble || given.doublesPerWeek);
   if (allowDouble && given.maxPerDay === 1) {
-    throw refusal('maxPerDay', t('schoolFile.doubleNeedsTwoADay'));
+    throw invalidField('maxPerDay', t('schoolFile.doubleNeedsTwoADay'));
   }
   const maxPerDay =
     given.maxPerDay ??
@@ -50,14 +47,16 @@ function partnersOf(
       .filter(id => id !== row.id)
       .flatMap(id => {
         const partner = index.requirements.get(id);
-        if (!partner) throw refusal('runsWith', t('setup.refused.choiceGone'));
+        if (!partner)
+          throw invalidField('runsWith', t('setup.refused.choiceGone'));
         if (former.includes(partner)) return partner;
         const [problem] = blockProblems(
           row,
           partner,
           namesOf(index).requirement(id),
         );
-        if (problem) throw refusal(problem.path.join('.'), problem.message);
+        if (problem)
+          throw invalidField(problem.path.join('.'), problem.message);
         return index.blockOf(partner);
       }),
   );
@@ -111,7 +110,7 @@ export function copiesOf(
   const { classes } = indexSchool(school);
   found(classes.get(sourceId));
   if (!classIds.every(id => classes.has(id)))
-    throw refusal('classIds', t('setup.refused.choiceGone'));
+    throw invalidField('classIds', t('setup.refused.choiceGone'));
   const originals = school.requirements.filter(row => row.classId === sourceId);
   const limit = LIMITS.requirements;
   if (originals.length * classIds.length > limit)

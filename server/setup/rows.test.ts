@@ -1,6 +1,7 @@
-import { resources, ROW_LISTS } from '@chalkweek/contract/api/setup';
+import { resources } from '@chalkweek/contract/api/setup';
 import { listMembers } from '@chalkweek/contract/api/team';
 import { getVersion } from '@chalkweek/contract/api/versions';
+import { ROW_LISTS } from '@chalkweek/contract/school';
 import { expect, test } from 'vitest';
 import { minutesFromNow } from '../clock';
 import { substitutions } from '../cover/tables';

@@ -3,7 +3,7 @@ import type { ClassGroup, School } from '@chalkweek/contract/school';
 import { t } from '@chalkweek/contract/words';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { found, invalid, stale } from '../http/refusal';
+import { found, invalidField, stale } from '../http/refusal';
 import { loadSetup, SETUP_TABLES } from './loadSchool';
 
 export interface RowKey {
@@ -45,8 +45,10 @@ export function withNamedRow<List extends Exclude<RowList, 'requirements'>>(
     ({ name }) => name.toLowerCase() === row.name.toLowerCase(),
   );
   if (namesakes.length > 0 && !namesakes.some(({ id }) => id === row.id)) {
-    const name = t('setup.refused.nameTaken', { name: namesakes[0].name });
-    throw invalid(name, { name });
+    throw invalidField(
+      'name',
+      t('setup.refused.nameTaken', { name: namesakes[0].name }),
+    );
   }
   return { ...school, [list]: upsert(rows, row) };
 }
@@ -58,10 +60,12 @@ export function withClass(
 ) {
   const linking = school.classes.find(row => row.linkedClassIds?.includes(id));
   if (form.isCombination && linking) {
-    const isCombination = t('setup.refused.linkedAlready', {
-      name: linking.name,
-    });
-    throw invalid(isCombination, { isCombination });
+    throw invalidField(
+      'isCombination',
+      t('setup.refused.linkedAlready', {
+        name: linking.name,
+      }),
+    );
   }
   return withNamedRow(school, 'classes', { ...form, id });
 }

@@ -6,15 +6,14 @@ import { conflict, invalidFields } from '../http/refusal';
 import { route } from '../http/route';
 import { lockSchool } from '../organisations/lockSchool';
 import { changeSetup } from '../setup/changeSetup';
-import { loadSchool } from '../setup/loadSchool';
-import { readSetupRevision } from '../setup/revision';
+import { readRevision } from '../setup/readSchool';
 import { planImport } from './plan/planImport';
 import { previewOf } from './preview';
 import { readSheet, type Sheet } from './read/readSheet';
 
 async function compare(db: Queryable, schoolId: string, sheet: Sheet) {
-  const setupRevision = await readSetupRevision(db, schoolId);
-  const plan = planImport(await loadSchool(db, schoolId), sheet);
+  const { school, setupRevision } = await readRevision(db, schoolId);
+  const plan = planImport(structuredClone(school), sheet);
   return { next: plan.index.school, preview: previewOf(plan, setupRevision) };
 }
 

@@ -1,10 +1,9 @@
-const collator = new Intl.Collator('en', { numeric: true });
+import { nameOrder } from '@chalkweek/contract/nameOrder';
 
-/** Sorts as people do: 9A before 10A. */
 export const sortNaturally = <T>(
   items: readonly T[],
   nameOf: (item: T) => string,
-) => [...items].sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
+) => [...items].sort((a, b) => nameOrder.compare(nameOf(a), nameOf(b)));
 
 const fold = (text: string) =>
   text

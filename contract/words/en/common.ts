@@ -2,7 +2,6 @@ export const common = {
   appName: 'Chalkweek',
   windowTitle: '{{screen}} · Chalkweek',
 
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

@@ -23,6 +23,5 @@ export const fields = {
     time: 'Enter a time as HH:MM, such as 08:30.',
     date: 'Enter a date as YYYY-MM-DD.',
     colour: 'Enter a colour as #RRGGBB, such as #4F46E5.',
-    plainText: 'Remove the characters that cannot be printed.',
   },
 } as const;

@@ -3,8 +3,8 @@ import {
   copyRequirements,
   getSetup,
   resources,
-  ROW_LISTS,
 } from '@chalkweek/contract/api/setup';
+import { ROW_LISTS } from '@chalkweek/contract/school';
 import type { AccessRow } from '../../test/accessTable';
 import type { TestSchool } from '../../test/builders';
 import { NEW_ROWS } from './newRows';

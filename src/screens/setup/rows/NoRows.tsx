@@ -1,3 +1,4 @@
+import type { RowList } from '@chalkweek/contract/api/setup';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -9,7 +10,7 @@ export function NoRows({
   list,
   onAdd,
 }: {
-  list: keyof typeof EDITED_ON;
+  list: Exclude<RowList, 'templates'>;
   onAdd: () => void;
 }) {
   const { t } = useTranslation();
