@@ -5,6 +5,7 @@ import { refusalOf } from '@chalkweek/engine/edit/judge';
 import { indexTimetable } from '@chalkweek/engine/edit/timetable';
 import { indexSchool } from '@chalkweek/engine/schoolIndex';
 import type { Transaction } from '../db/database';
+import { refuseWhileImproving } from '../generation/jobDraft';
 import { conflict, invalid } from '../http/refusal';
 import { changeSetup } from '../setup/changeSetup';
 import { readSchool } from '../setup/readSchool';
@@ -23,7 +24,10 @@ export async function saveEdit(tx: Transaction, draft: VersionKey, sent: Edit) {
   const lessons = await loadLessons(tx, draft.id);
 
   const edit = matchEdit({ school, lessons }, sent);
-  if (!edit) throw conflict(t('grid.refused.stale'));
+  if (!edit) {
+    await refuseWhileImproving(tx, draft);
+    throw conflict(t('grid.refused.stale'));
+  }
   const refusal = refusalOf(indexTimetable(indexSchool(school), lessons), edit);
   if (refusal) throw invalid(refusal);
 

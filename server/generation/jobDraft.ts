@@ -1,11 +1,14 @@
+import { isUnderWay } from '@chalkweek/contract/api/generation';
 import type { GenerationReport } from '@chalkweek/contract/api/versions';
 import type { Lesson } from '@chalkweek/contract/timetable';
+import { t } from '@chalkweek/contract/words';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
+import { conflict } from '../http/refusal';
 import { beginDraftEdit, createDraft } from '../versions/drafts';
-import { replaceLessons } from '../versions/lessons';
+import { replaceLessons, type VersionKey } from '../versions/lessons';
 import { versions } from '../versions/tables';
-import { updateJob } from './jobs';
+import { readLatestJob, updateJob } from './jobs';
 import type { JobRow } from './tables';
 
 export interface Candidate {
@@ -29,6 +32,13 @@ export async function draftState(
     ),
   );
   return untouched ? 'untouched' : 'taken-over';
+}
+
+/** While a run keeps replacing a draft's lessons, they are not the ones that the admin has seen. */
+export async function refuseWhileImproving(tx: Transaction, draft: VersionKey) {
+  const job = await readLatestJob(tx, draft.schoolId);
+  if (job?.versionId === draft.id && isUnderWay(job))
+    throw conflict(t('server.generation.stillImproving'));
 }
 
 /** Makes the job's draft, or replaces its lessons. Returns the draft's id. */

@@ -13,7 +13,8 @@ import { eq, sql } from 'drizzle-orm';
 import { schoolToday } from '../clock';
 import { carryCoverOver } from '../cover/carryOver';
 import type { CoverChange } from '../cover/context';
-import { conflict, invalid, Refusal } from '../http/refusal';
+import { refuseWhileImproving } from '../generation/jobDraft';
+import { conflict, invalid, invalidField, Refusal } from '../http/refusal';
 import { notify } from '../notifications/notify';
 import { copyAsDraft } from '../versions/drafts';
 import { isPublishedIn } from '../versions/published';
@@ -23,11 +24,13 @@ import { versions } from '../versions/tables';
 const MOST_PROBLEMS_LISTED = 100;
 
 function refuseStartDate(startDate: string, today: string) {
-  const refusal = (reason: string) => invalid(reason, { startDate: reason });
   if (startDate < today)
-    throw refusal(t('versions.refused.past', { today: formatDate(today) }));
+    throw invalidField(
+      'startDate',
+      t('versions.refused.past', { today: formatDate(today) }),
+    );
   if (startDate > addDays(today, MOST_DAYS_AHEAD))
-    throw refusal(t('versions.refused.farAhead'));
+    throw invalidField('startDate', t('versions.refused.farAhead'));
 }
 
 function refuseBrokenRules({ school, lessons }: Version) {
@@ -60,6 +63,7 @@ export async function publish(
   if (version.status === 'published')
     throw conflict(t('versions.refused.published', { number: version.number }));
   refuseStartDate(startDate, today);
+  await refuseWhileImproving(tx, version);
   // An archived version never changes, so it comes back as a copy.
   const draft =
     version.status === 'draft'
