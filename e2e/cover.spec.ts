@@ -53,7 +53,7 @@ test('acceptance 08: approved leave lists four lessons, and free subject teacher
   await admin.keyboard.press('Escape');
   await button(admin, /^Suggest.*P2$/).click();
   await expect(button(admin, /^Assign/)).toHaveText([
-    /^Ben LarsenTeaches Mathematics · 2 of 8 periods · 0 covers this week92.5/,
+    /^Ben Larsen2 of 8 periods · 0 covers this week.*Teaches Mathematics92.5/,
     /^Cleo/,
     /^Dev/,
   ]);

@@ -53,7 +53,7 @@ test('acceptance 04: an imported school runs to a draft with no clashes', async 
   ).toBeVisible();
   expect(await seriousFaults(page)).toEqual([]);
 
-  await link(page, 'Open in the grid').click();
+  await link(page, 'Open timetable').click();
   for (const name of [
     /Mathematics, Ada Okafor/,
     /English, Ben Larsen/,

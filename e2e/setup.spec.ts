@@ -87,7 +87,7 @@ for (const [device, viewport] of Object.entries({
       await box('Periods a week').fill('6');
       return `9A ${subject}`;
     });
-    await expect(page.getByText('18 periods in 25 slots')).toBeVisible();
+    await expect(page.getByText('18 of 25 periods')).toBeVisible();
     await press('Copy to other classes');
     await pickMany('Copy to', '10A');
     await save('Copy');
@@ -147,7 +147,7 @@ test('every field of a requirement can be set, and the class’s load follows th
 
   await page.goto('/constraints?edit=9a-maths');
   await box('Periods a week').fill('7');
-  await expect(page.getByText('17 periods in 30 slots')).toBeVisible();
+  await expect(page.getByText('17 of 30 periods')).toBeVisible();
   await box('Doubles required each week').fill('2');
   await pickMany('Rooms it can use', 'Laboratory');
   await box('Unavailable times').getByLabel('P6 on every day').click();

@@ -6,7 +6,11 @@ const first = { label: 'P1', start: '08:00', end: '08:45', kind: 'teaching' };
 const second = { ...first, label: 'P2', start: '08:45', end: '09:30' };
 
 test.each([
-  [{ maxDaysPerWeek: 3 }, { maxDaysPerWeek: 4 }, ['Most days a week: 3 → 4']],
+  [
+    { maxDaysPerWeek: 3 },
+    { maxDaysPerWeek: 4 },
+    ['Maximum days a week: 3 → 4'],
+  ],
   [{ teacherId: 'A' }, {}, ['Teacher: Teacher A → none']],
   [
     { roomIds: ['1', '2'] },

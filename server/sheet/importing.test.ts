@@ -94,7 +94,7 @@ test('a row changes only what it fills in, and other requirements stay', async (
       details: [
         'Teacher: Chen Wei → Ben Larsen',
         'Periods a week: 5 → 6',
-        'Most periods a day: 1 → 2',
+        'Maximum periods a day: 1 → 2',
       ],
     },
   ]);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colours, radii, sizes, type Tone, tones } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -6,18 +6,27 @@ import { Text } from './Text';
 
 interface Props extends TappableProps {
   icon: IconName;
-  /** Spoken, not shown. It should include `count`. */
+  /** Spoken, and a browser's tooltip. It should include `count`. */
   label: string;
   tone?: Tone;
   /** Without the tinted disc. */
   plain?: boolean;
+  /** On a solid disc, as a screen's main action is. */
+  filled?: boolean;
   count?: number;
 }
+
+/** react-native-web passes on no `title` prop. */
+const tooltip = (label: string) =>
+  Platform.OS === 'web' && {
+    ref: (element: Element | null) => element?.setAttribute('title', label),
+  };
 
 export const IconButton = ({
   icon,
   label,
   plain,
+  filled,
   tone = plain ? 'neutral' : 'primary',
   count = 0,
   style,
@@ -25,14 +34,19 @@ export const IconButton = ({
 }: Props) => (
   <Tappable
     {...rest}
+    {...(tooltip(label) as object)}
     aria-label={label}
     style={[
       styles.disc,
-      !plain && { backgroundColor: tones[tone].tint },
+      !plain && { backgroundColor: tones[tone][filled ? 'ink' : 'tint'] },
       style,
     ]}
   >
-    <Icon name={icon} size={22} colour={tones[tone].ink} />
+    <Icon
+      name={icon}
+      size={22}
+      colour={filled ? colours.onFill : tones[tone].ink}
+    />
     {count > 0 && (
       <View style={styles.count}>
         <Text

@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   segments: {
     ...surfaces.card,
     flexDirection: 'row',
+    maxWidth: 520,
     backgroundColor: colours.sunken,
   },
   segment: {

@@ -60,12 +60,32 @@ export const Tiles = ({
   </View>
 );
 
+/** Puts `aside` next to its children where both fit, and under them where not. */
+export const Beside = ({
+  aside,
+  children,
+}: {
+  aside: ReactNode;
+  children: ReactNode;
+}) =>
+  aside ? (
+    <Row wrap gap="xs">
+      <View style={styles.half}>{children}</View>
+      <Column gap="xs" style={styles.half}>
+        {aside}
+      </Column>
+    </Row>
+  ) : (
+    children
+  );
+
 export const Divider = () => <View style={styles.divider} />;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   grow: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
+  half: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
   tiles: { margin: -space.xs },
   tile: { padding: space.xs },
   divider: { height: 1, backgroundColor: colours.border },

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/layout';
 import { Mark } from '../components/Mark';
-import { Tappable, type TappableProps } from '../components/Tappable';
+import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useMembership, useSession } from '../session/useSession';
 import { useSignOut } from '../session/useSignOut';
@@ -14,18 +15,17 @@ import { useCurrentScreen } from './currentScreen';
 import { linkTo } from './linkTo';
 import { menuOf } from './menus';
 import { openScreen } from './navigationRef';
-import { ROUTES } from './routes';
+import { ROUTES, type SectionName } from './routes';
 
-interface ItemProps extends TappableProps {
-  icon: IconName;
-  label: string;
-  isCurrent?: boolean;
-}
-
-function MenuItem({ icon, label, isCurrent, ...press }: ItemProps) {
+function MenuItem({ name }: { name: SectionName }) {
+  const { t } = useTranslation();
+  const { icon, path } = ROUTES[name];
+  const current = useCurrentScreen();
+  // A page's address begins with its section's.
+  const isCurrent = current && ROUTES[current].path.split('/')[0] === path;
   return (
     <Tappable
-      {...press}
+      {...linkTo(name)}
       aria-current={isCurrent ? 'page' : undefined}
       style={[styles.item, isCurrent && styles.current]}
     >
@@ -35,7 +35,7 @@ function MenuItem({ icon, label, isCurrent, ...press }: ItemProps) {
         variant={isCurrent ? 'strong' : 'body'}
         tone={isCurrent ? 'primary' : undefined}
       >
-        {label}
+        {t(`common.screens.${name}`)}
       </Text>
     </Tappable>
   );
@@ -46,7 +46,6 @@ export function Menu() {
   const { t } = useTranslation();
   const { role, schoolName, orgName } = useMembership();
   const { memberships } = useSession();
-  const current = useCurrentScreen();
   const signOut = useSignOut();
   return (
     <SafeAreaView
@@ -83,22 +82,22 @@ export function Menu() {
               </Text>
             )}
             {sections.map(name => (
-              <MenuItem
-                key={name}
-                {...linkTo(name)}
-                icon={ROUTES[name].icon}
-                label={t(`common.screens.${name}`)}
-                isCurrent={name === current}
-              />
+              <MenuItem key={name} name={name} />
             ))}
           </View>
         ))}
-        <MenuItem
-          icon="logout"
+      </ScrollView>
+      <Row gap="xs" style={styles.foot}>
+        <Column grow>
+          <MenuItem name="Profile" />
+        </Column>
+        <Button
+          variant="text"
+          tone="neutral"
           label={t('signIn.signOut.action')}
           onPress={signOut}
         />
-      </ScrollView>
+      </Row>
     </SafeAreaView>
   );
 }
@@ -110,6 +109,12 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.xs,
     borderBottomWidth: 1,
+    borderColor: colours.border,
+  },
+  foot: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
     borderColor: colours.border,
   },
   items: { padding: space.sm },

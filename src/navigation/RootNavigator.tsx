@@ -9,17 +9,15 @@ import { MembershipContext, useSession } from '../session/useSession';
 import { colours, sizes } from '../theme/tokens';
 import { noteCurrentScreen, useCurrentScreen } from './currentScreen';
 import { HomeNavigator } from './HomeNavigator';
-import { linkingOf } from './linking';
+import { linking } from './linking';
 import { Menu } from './Menu';
 import { navigationRef, openWaitingScreens } from './navigationRef';
-import { FEATURES, hasScreen } from './registry';
+import { FEATURES } from './registry';
 import { isSection, ROUTES, SCREEN_NAMES } from './routes';
 import { ScreenHost } from './ScreenHost';
 import { useKeepPlaceOnExpiry } from './useKeepPlaceOnExpiry';
 
 const Stack = createNativeStackNavigator();
-const SCREENS = SCREEN_NAMES.filter(name => isSection(name) || hasScreen(name));
-const linking = linkingOf(SCREENS);
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colours.page },
@@ -71,7 +69,7 @@ export function RootNavigator() {
         <View style={styles.screens}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeNavigator} />
-            {SCREENS.filter(name => !isSection(name)).map(name => (
+            {SCREEN_NAMES.filter(name => !isSection(name)).map(name => (
               <Stack.Screen key={name} name={name} component={ScreenHost} />
             ))}
           </Stack.Navigator>

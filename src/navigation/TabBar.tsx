@@ -7,7 +7,7 @@ import { Text } from '../components/Text';
 import { useIsWide } from '../hooks/useIsWide';
 import { useMembership } from '../session/useSession';
 import { colours, radii, space } from '../theme/tokens';
-import { tabsOf } from './menus';
+import { TABS } from './menus';
 import { openScreen } from './navigationRef';
 import { ROUTES } from './routes';
 
@@ -19,7 +19,7 @@ function TabBar({ state, insets }: BottomTabBarProps) {
   }
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabsOf(role).map(name => {
+      {TABS[role].map(name => {
         const selected = state.routes[state.index].name === name;
         const colour = selected ? colours.primary : colours.muted;
         return (

@@ -11,20 +11,19 @@ const SCHEME = 'chalkweek://';
 const pathsOf = (names: ScreenName[]) =>
   Object.fromEntries(names.map(name => [name, ROUTES[name].path]));
 
-/** The addresses of `names`. Sections are tabs, inside the drawer, inside the stack's `Home`. */
-export const linkingOf = (names: ScreenName[]) =>
-  ({
-    prefixes: [SCHEME, serverUrl()],
-    config: {
-      initialRouteName: 'Home',
-      screens: {
-        Home: {
-          screens: { Tabs: { screens: pathsOf(names.filter(isSection)) } },
-        },
-        ...pathsOf(names.filter(name => !isSection(name))),
+/** Sections are tabs, inside the drawer, inside the stack's `Home`. */
+export const linking = {
+  prefixes: [SCHEME, serverUrl()],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: { Tabs: { screens: pathsOf(SCREEN_NAMES.filter(isSection)) } },
       },
+      ...pathsOf(SCREEN_NAMES.filter(name => !isSection(name))),
     },
-  }) as LinkingOptions<ParamListBase>;
+  },
+} as LinkingOptions<ParamListBase>;
 
 /** The navigation state that shows one screen, with no history but home. */
 export function stateOf(name: ScreenName, params?: object) {
@@ -36,10 +35,8 @@ export function stateOf(name: ScreenName, params?: object) {
   return { routes: [{ name: 'Home', state: { routes: [tabs] } }] };
 }
 
-const { config } = linkingOf(SCREEN_NAMES);
-
 export const pathTo = (name: ScreenName, params?: object) =>
-  getPathFromState(stateOf(name, params), config);
+  getPathFromState(stateOf(name, params), linking.config);
 
 /** The address by which a browser hands a screen over to the phone app. */
 export const appLinkTo = (name: ScreenName, params?: object) =>

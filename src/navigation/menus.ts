@@ -1,9 +1,8 @@
 import type { Role } from '@chalkweek/contract/endpoint';
-import { hasScreen } from './registry';
 import { mayOpen, type SectionName } from './routes';
 
 interface MenuGroup {
-  heading?: 'timetable' | 'setup' | 'account';
+  heading?: 'timetable' | 'setup';
   sections: SectionName[];
 }
 
@@ -24,10 +23,9 @@ const MENU: MenuGroup[] = [
       'SchoolFile',
     ],
   },
-  { heading: 'account', sections: ['Notifications', 'Profile'] },
 ];
 
-const TABS = {
+export const TABS = {
   school_admin: ['Dashboard', 'Grid', 'Generate', 'Cover'],
   teacher: ['MyTimetable', 'MySubstitutions', 'MyLeave', 'Profile'],
   org_admin: ['Organisation', 'Analytics', 'Profile'],
@@ -36,10 +34,7 @@ const TABS = {
 export const menuOf = (role: Role) =>
   MENU.map(({ heading, sections }) => ({
     heading,
-    sections: sections.filter(name => hasScreen(name) && mayOpen(role, name)),
+    sections: sections.filter(name => mayOpen(role, name)),
   })).filter(({ sections }) => sections.length > 0);
 
-export const tabsOf = (role: Role) => TABS[role].filter(hasScreen);
-
-export const homeOf = (role: Role): SectionName =>
-  menuOf(role)[0]?.sections[0] ?? 'NotFound';
+export const homeOf = (role: Role): SectionName => menuOf(role)[0].sections[0];

@@ -25,5 +25,3 @@ export const FEATURES = [
 
 export const componentOf = (name: ScreenName) =>
   FEATURES.find(({ screens }) => screens[name])?.screens[name];
-
-export const hasScreen = (name: ScreenName) => componentOf(name) !== undefined;

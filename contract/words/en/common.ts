@@ -73,7 +73,6 @@ export const common = {
     open: 'Open menu',
     timetable: 'Planning',
     setup: 'Set-up',
-    account: 'Account',
   },
 
   errors: {
@@ -108,7 +107,8 @@ export const common = {
   },
   picker: {
     choose: 'Choose…',
-    empty: 'There is nothing to choose from yet.',
+    empty: 'Nothing to choose from yet',
+    emptyHint: 'Add some first. They are under Set-up in the menu.',
     chosen: '{{count}} chosen',
     andMore: '{{names}} and {{count}} more',
     selectAll: 'Select all',

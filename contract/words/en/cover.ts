@@ -18,7 +18,7 @@ export const cover = {
     nobodyAwayHint:
       'When a teacher is away, record their leave to see which lessons need cover.',
     noTimetable:
-      'No published timetable holds on this date, so there are no lessons to cover.',
+      'No timetable is published for this date, so there are no lessons to cover.',
     noLessons: 'No lessons are affected on this day.',
     waiting_one: 'A leave request is waiting.',
     waiting_other: '{{count}} leave requests are waiting.',

@@ -34,6 +34,11 @@ export const generate = {
     importSheet: 'Import a spreadsheet',
     importFile: 'Import a school file',
   },
+  midTerm: {
+    title: 'Changed something in mid-term?',
+    hint: 'Run starts afresh. Repair fits the published timetable to today’s set-up, and moves as few lessons as it can.',
+    action: 'Repair version {{number}}',
+  },
   steps: {
     title: 'What a run does',
     place: {
@@ -44,7 +49,7 @@ export const generate = {
     improve: {
       title: 'Makes the week better',
       subtitle:
-        'It closes gaps and spreads subjects until the gains dry up. You can stop it sooner.',
+        'It closes gaps and spreads subjects for as long as that helps. You can stop it sooner.',
     },
     draft: {
       title: 'Leaves you a new draft',
@@ -71,8 +76,8 @@ export const generate = {
     ready: 'Your draft is ready',
     numbered: 'Draft {{number}} is ready',
     published: 'Version {{number}} has been published',
-    timing: 'No clashes. Valid after {{first}}, finished in {{total}}.',
-    open: 'Open in the grid',
+    timing: 'Free of clashes after {{first}}, finished in {{total}}.',
+    open: 'Open timetable',
     keepImproving: 'Keep improving',
     cancelled: 'The last run was cancelled.',
     deleted: 'The draft from the last run has been deleted.',
@@ -110,10 +115,10 @@ export const generate = {
     causes_other: '{{count}} separate things stand in the way.',
     cause: 'Why',
     numberedCause: 'Cause {{number}} of {{total}}',
-    fixes_one: 'A way to remove it',
-    fixes_other: 'Ways to remove it, the least drastic first',
+    fixes_one: 'A way to fix it',
+    fixes_other: 'Ways to fix it, the smallest change first',
     apply: 'Apply and run again',
-    applied: 'The set-up has been changed.',
+    applied: 'Set-up changed',
     reviewTitle: 'Change the set-up?',
     outdated:
       'The set-up has changed since this report. Run again for a fresh one.',
@@ -138,14 +143,14 @@ export const generate = {
     fields: {
       slots: 'Periods',
       unavailable: 'Unavailable times',
-      maxPeriodsPerWeek: 'Most periods a week',
-      maxPeriodsPerDay: 'Most periods a day',
-      maxDaysPerWeek: 'Most days a week',
-      maxConsecutive: 'Most periods in a row',
+      maxPeriodsPerWeek: 'Maximum periods a week',
+      maxPeriodsPerDay: 'Maximum periods a day',
+      maxDaysPerWeek: 'Maximum days a week',
+      maxConsecutive: 'Maximum periods in a row',
       subjectIds: 'Subjects',
       teacherId: 'Teacher',
       periodsPerWeek: 'Periods a week',
-      maxPerDay: 'Most periods a day',
+      maxPerDay: 'Maximum periods a day',
       allowDouble: 'Doubles allowed',
       doublesPerWeek: 'Double periods',
       fixedSlots: 'Fixed slots',
@@ -173,6 +178,6 @@ export const generate = {
       'Keep a copy, or start another school from it. Timetables, leave and accounts are not included.',
     nothingToExport: 'There is nothing to export yet.',
     export: 'Export school file',
-    exported: 'The school file has been saved.',
+    exported: 'School file saved',
   },
 } as const;

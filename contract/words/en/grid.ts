@@ -42,10 +42,11 @@ export const grid = {
   check: {
     title: 'Rules and score',
     valid: 'No clashes',
-    validMessage: 'This draft keeps every hard rule of today’s set-up.',
+    validMessage: 'This draft meets every constraint, and can be published.',
     problems_one: '1 problem',
     problems_other: '{{count}} problems',
     problemsMessage: 'These must be fixed before the draft can be published.',
+    repair: 'Repair in a new draft',
     penalty: 'Penalty {{penalty}}',
     lowerIsBetter: 'Lower is better.',
     orphans_one: 'Remove 1 lesson that left the curriculum',
@@ -63,7 +64,7 @@ export const grid = {
     better: 'Better',
     same: 'Same',
     worse: 'Worse',
-    chain: 'More moves',
+    chain: 'Moves needed',
     refused: 'Blocked',
   },
   hint: {

@@ -11,7 +11,7 @@ export const notifications = {
     refused:
       'Notifications are blocked on this device. Allow them for Chalkweek in its settings. You still find everything under the bell.',
     missing:
-      'This build has no push service. You find everything under the bell, and cover requests also come by e-mail.',
+      'This app has no push service connected. You find everything under the bell, and cover requests also come by e-mail.',
   },
   sent: {
     coverAsked: {

@@ -45,9 +45,6 @@ export const organisation = {
     teachers: 'Teachers',
     search: 'Search teachers',
     noTeachers: 'The school has not added its teachers yet.',
-    load: '{{assigned}} of {{maximum}} periods',
-    maximum: 'Up to {{maximum}} periods a week',
-    utilisationOf: 'Utilisation of {{name}}',
   },
 
   analytics: {
@@ -56,7 +53,7 @@ export const organisation = {
     allSchools: 'All schools',
     utilisation: 'Utilisation',
     utilisationHint:
-      'The teachers’ average, in the timetable that held as each week ended.',
+      'How much of their weekly maximum teachers teach, on average.',
     substitutions: 'Substitutions',
     substitutionsHint: 'Lessons given to a substitute in each week.',
     chart: 'Chart of {{title}} by week. The figures follow.',

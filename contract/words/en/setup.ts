@@ -1,6 +1,8 @@
 export const setup = {
   name: 'Name',
   saveAndNext: 'Save & add next',
+  nextStep: 'When you are done here, {{screen}} is the next step.',
+  goOn: 'Go on',
   saved: '{{name}} saved',
   deleted: '{{name}} deleted',
   deleteTitle: 'Delete {{name}}?',
@@ -106,7 +108,7 @@ export const setup = {
     emptyMessage:
       'Add each group of students that has its own timetable, or import them from a spreadsheet.',
     stage: 'Stage',
-    stagePlaceholder: 'Year 9',
+    stagePlaceholder: 'Such as Year 9',
     combination: 'Combination',
     combinationHint:
       'Draws students from several classes. Its lessons occupy them all.',
@@ -155,7 +157,7 @@ export const setup = {
     limit: 'Up to {{maximum}} periods',
     workload: 'Workload',
     planned:
-      'The curriculum names this teacher for {{periods}} of at most {{maximum}} periods a week.',
+      'The curriculum gives this teacher {{periods}} of their {{maximum}} periods a week.',
     requirements: 'Requirements',
     week: 'Week',
     notPublished: 'The week shows here once a timetable is published.',
@@ -168,7 +170,7 @@ export const setup = {
     edit: 'Edit requirement',
     count_one: '1 requirement',
     count_other: '{{count}} requirements',
-    import: 'Import spreadsheet',
+    import: 'Import a spreadsheet',
     view: 'Show constraints',
     byClass: 'By class',
     byTeacher: 'By teacher',
@@ -202,7 +204,7 @@ export const setup = {
     doubles_other: '{{count}} doubles',
     doublesAllowed: 'doubles allowed',
     together: 'Runs with {{others}}',
-    load: '{{periods}} periods in {{slots}} slots',
+    load: '{{periods}} of {{slots}} periods',
     teacherLoad: '{{periods}} of {{maximum}} periods',
     loadOf: 'Periods of {{name}}',
     problems_one: '1 problem',

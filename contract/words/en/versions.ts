@@ -24,7 +24,8 @@ export const versions = {
     repairHint:
       'Make a draft that fits today’s set-up and moves as few lessons as it can.',
     improve: 'Keep improving',
-    improveHint: 'Search on for a better spread. Only locked lessons stay put.',
+    improveHint:
+      'Make a draft with fewer gaps and a better spread. Only locked lessons stay put.',
     print: 'Print',
     printHint: 'A week to a page, for classes, teachers or rooms.',
     csv: 'Export CSV',

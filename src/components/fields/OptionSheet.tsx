@@ -109,9 +109,10 @@ export function OptionSheet<Value extends string | number>({
             <NoMatch typed={typed} />
           ) : (
             <EmptyState
-              icon="tray"
+              icon="playlist-plus"
               tone="neutral"
               title={t('common.picker.empty')}
+              message={t('common.picker.emptyHint')}
             />
           )
         }

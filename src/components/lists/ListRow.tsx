@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radii, space, surfaces, type Tone } from '../../theme/tokens';
 import { Icon, type IconName, IconPlate } from '../Icon';
-import { Column, Row } from '../layout';
+import { Beside, Column, Row } from '../layout';
 import { Tappable, type TappableProps } from '../Tappable';
 import { Text } from '../Text';
 
@@ -23,6 +23,8 @@ interface Props extends Pick<
   actions?: ReactNode;
   /** Without its own card, for use inside one. */
   flat?: boolean;
+  /** Goes beside the title at a desk, and under it on a phone. */
+  aside?: ReactNode;
   /** Goes under the subtitle. */
   children?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function ListRow({
   trailing,
   actions,
   flat,
+  aside,
   children,
   ...press
 }: Props) {
@@ -49,12 +52,14 @@ export function ListRow({
         ) : null}
         {icon ? <IconPlate name={icon} tone={tone} /> : leading}
         <Column grow gap="none">
-          <Text variant="strong">{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" muted>
-              {subtitle}
-            </Text>
-          ) : null}
+          <Beside aside={aside}>
+            <Text variant="strong">{title}</Text>
+            {subtitle ? (
+              <Text variant="caption" muted>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Beside>
           {children ? (
             <Column gap="xs" style={styles.more}>
               {children}

@@ -20,6 +20,7 @@ interface Props<Item> {
   /** Keeps the order of `items`. */
   presorted?: boolean;
   header?: ReactNode;
+  footer?: ReactElement;
   empty: ReactElement;
 }
 
@@ -32,6 +33,7 @@ export function SearchList<Item extends { id: string }>({
   searchLabel,
   presorted,
   header,
+  footer,
   empty,
 }: Props<Item>) {
   const sorted = useMemo(
@@ -63,6 +65,7 @@ export function SearchList<Item extends { id: string }>({
           </Column>
         ) : null
       }
+      ListFooterComponent={footer}
       ListEmptyComponent={items.length > 0 ? <NoMatch typed={typed} /> : empty}
     />
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useScreenInfo } from '../../navigation/screenInfo';
@@ -27,12 +27,22 @@ export interface TopBarProps {
   actions?: (Action | false | undefined)[];
 }
 
+/** About how wide a letter of a title is. */
+const LETTER = 11;
+
 export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { name, openMenu, goBack, Bell } = useScreenInfo();
   const isWide = useIsWide();
   const heading = title ?? (name && t(`common.screens.${name}`));
+  const shown = actions.filter(action => !!action);
+  const buttons = 1 + shown.length + (Bell ? 1 : 0);
+  const room =
+    useWindowDimensions().width -
+    2 * space.lg -
+    buttons * (sizes.target + space.xs);
+  const isLong = (heading?.length ?? 0) * LETTER > room;
   return (
     <Row
       style={[
@@ -57,32 +67,34 @@ export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
       )}
       <Column grow gap="none">
         <Text
-          variant="title"
+          variant={isLong ? 'heading' : 'title'}
           level={1}
           numberOfLines={heading?.includes(' ') ? 2 : 1}
         >
           {heading}
         </Text>
         {subtitle ? (
-          <Text variant="caption" muted numberOfLines={1}>
+          <Text
+            variant={isLong ? 'fine' : 'caption'}
+            muted
+            numberOfLines={isLong ? 2 : 1}
+          >
             {subtitle}
           </Text>
         ) : null}
       </Column>
       <Row gap={isWide ? 'sm' : 'xs'}>
-        {actions
-          .filter(action => !!action)
-          .map(({ primary, ...action }) =>
-            isWide ? (
-              <Button
-                key={action.label}
-                {...action}
-                variant={primary ? 'primary' : 'secondary'}
-              />
-            ) : (
-              <IconButton key={action.label} {...action} />
-            ),
-          )}
+        {shown.map(({ primary, ...action }) =>
+          isWide ? (
+            <Button
+              key={action.label}
+              {...action}
+              variant={primary ? 'primary' : 'secondary'}
+            />
+          ) : (
+            <IconButton key={action.label} {...action} filled={primary} />
+          ),
+        )}
         {Bell && <Bell />}
       </Row>
     </Row>

@@ -26,18 +26,23 @@ export function MemberRow({ member, onPress }: Props) {
       title={name}
       subtitle={name === email ? undefined : email}
       onPress={onPress}
-    >
-      <Row wrap gap="xs">
-        <Badge tone={ROLE_LOOKS[role].tone} label={t(`common.roles.${role}`)} />
-        {status === 'invited' && (
+      aside={
+        <Row wrap gap="xs">
           <Badge
-            tone="warning"
-            icon="email-outline"
-            label={t('accounts.team.invited')}
+            tone={ROLE_LOOKS[role].tone}
+            label={t(`common.roles.${role}`)}
           />
-        )}
-        {email === user?.email && <Badge label={t('accounts.team.you')} />}
-      </Row>
+          {status === 'invited' && (
+            <Badge
+              tone="warning"
+              icon="email-outline"
+              label={t('accounts.team.invited')}
+            />
+          )}
+          {email === user?.email && <Badge label={t('accounts.team.you')} />}
+        </Row>
+      }
+    >
       {teacherName && teacherName !== name ? (
         <Text variant="caption" muted>
           {t('accounts.team.teachesAs', { name: teacherName })}

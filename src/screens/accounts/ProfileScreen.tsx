@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestLink } from '../../api/accounts';
-import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { IconPlate } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -87,14 +86,12 @@ export default function ProfileScreen() {
           />
         )}
         <ChangePassword email={user.email} />
+        <ListRow
+          icon="logout"
+          title={t('signIn.signOut.action')}
+          onPress={signOut}
+        />
       </Section>
-      <Button
-        variant="secondary"
-        tone="danger"
-        icon="logout"
-        label={t('signIn.signOut.action')}
-        onPress={signOut}
-      />
       {isEditing && (
         <NameSheet
           displayName={user.displayName}

@@ -9,11 +9,10 @@ export const LinkedCard = (props: {
   children: ReactNode;
 }) => <Card style={props.isLinked && styles.linked}>{props.children}</Card>;
 
-/** Puts the row that the user was led to at the top. */
-export const linkedFirst = <Item,>(
+export const bringToTop = <Item,>(
   items: Item[],
-  isLinked: (item: Item) => boolean,
-) => [...items.filter(isLinked), ...items.filter(item => !isLinked(item))];
+  isWanted: (item: Item) => boolean,
+) => [...items.filter(isWanted), ...items.filter(item => !isWanted(item))];
 
 const styles = StyleSheet.create({
   linked: {

@@ -58,13 +58,12 @@ test('a suggestion says why, and a refused assignment gives the reason', async (
   ]);
   api.refuse(assignSubstitute, 409, { reason: 'That teacher is not free.' });
   fireEvent.press(
-    await screen.findByText(
-      'Teaches Art · 18 of 26 periods · 1 cover this week',
-    ),
+    await screen.findByText('18 of 26 periods · 1 cover this week'),
   );
   expect(
     await screen.findByText('That teacher is not free.'),
   ).toBeOnTheScreen();
+  expect(screen.getByText('Teaches Art')).toBeOnTheScreen();
   expect(await screen.findByText('75.2')).toBeOnTheScreen();
 });
 

@@ -26,7 +26,7 @@ function Imports({ isEmpty }: { isEmpty: boolean }) {
       </Text>
       <ListRow
         flat
-        icon="table-arrow-left"
+        icon="file-table-outline"
         tone="info"
         title={t('dashboard.checklist.sheet')}
         subtitle={t('dashboard.checklist.sheetHint')}
@@ -65,7 +65,7 @@ export function Checklist({ counts }: Pick<Overview, 'counts'>) {
         flat
         icon={count > 0 ? 'check' : ROUTES[screen].icon}
         tone={count > 0 ? 'success' : 'primary'}
-        title={t(`${words}.title`)}
+        title={t(`common.screens.${screen}`)}
         subtitle={
           count > 0 ? t(`${words}.count`, { count }) : t(`${words}.hint`)
         }

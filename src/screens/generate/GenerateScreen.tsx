@@ -14,6 +14,7 @@ import { MissingParts } from './precheck/MissingParts';
 import { PrecheckCard, PrecheckLine } from './precheck/PrecheckCard';
 import { RunSteps } from './precheck/RunSteps';
 import { ProgressCard } from './ProgressCard';
+import { RepairCard } from './RepairCard';
 import { RunResult } from './result/RunResult';
 
 function Outcome({
@@ -56,6 +57,7 @@ function Run({ check, job }: { check: SetupCheck; job: GenerationJob }) {
   return (
     <>
       {isUnderWay(job) ? <ProgressCard job={job} /> : <Precheck {...check} />}
+      {!isSettled && !isUnderWay(job) && <RepairCard />}
       <Outcome key={job.id} job={job} isOutdated={isOutdated} />
       {isSettled && <Warnings warnings={check.warnings} />}
     </>
@@ -76,6 +78,7 @@ export default function GenerateScreen() {
           ) : (
             <>
               <PrecheckCard {...check} />
+              <RepairCard />
               <RunSteps />
             </>
           );

@@ -42,7 +42,7 @@ export function ProgressCard({ job }: { job: GenerationJob }) {
 
   return (
     <StatusCard
-      icon={job.versionId ? 'trending-down' : 'magnify'}
+      icon={job.versionId ? 'trending-up' : 'magnify'}
       tone="primary"
       title={t(`generate.progress.${phaseOf(job)}`)}
       subtitle={t('generate.progress.mayLeave')}

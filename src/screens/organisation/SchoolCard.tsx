@@ -71,7 +71,7 @@ export function SchoolCard({ school }: { school: Overview }) {
         />
       </Row>
       <ProgressBar
-        label={t('organisation.detail.utilisationOf', { name })}
+        label={t('setup.teachers.utilisation', { name })}
         percent={utilisation ?? 0}
       />
     </Card>

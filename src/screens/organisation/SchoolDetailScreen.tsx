@@ -5,47 +5,15 @@ import { useSchoolAdmins } from '../../api/organisation';
 import { useOverview, useWorkloads } from '../../api/overview';
 import { ListRow } from '../../components/lists/ListRow';
 import { SearchList } from '../../components/lists/SearchList';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/screen/Screen';
 import { allOf, Loaded } from '../../components/states/Loaded';
 import { Text } from '../../components/Text';
 import { linkTo } from '../../navigation/linkTo';
-import { KeyFigures, percentText } from '../dashboard/KeyFigures';
+import { KeyFigures } from '../dashboard/KeyFigures';
+import { Utilisation } from '../setup/teachers/Utilisation';
 import { InviteAdminSheet, SchoolAdmins } from './SchoolAdmins';
 
 const nameOf = ({ name }: Workload) => name;
-
-function TeacherLoad({
-  load,
-  isPublished,
-}: {
-  load: Workload;
-  isPublished: boolean;
-}) {
-  const { t } = useTranslation();
-  const { name, assigned, maximum, utilisation } = load;
-  if (!isPublished) {
-    return (
-      <ListRow
-        title={name}
-        subtitle={t('organisation.detail.maximum', { maximum })}
-      />
-    );
-  }
-  const tone = assigned > maximum ? 'danger' : 'primary';
-  return (
-    <ListRow
-      title={name}
-      subtitle={`${t('organisation.detail.load', { assigned, maximum })} · ${percentText(utilisation)}`}
-    >
-      <ProgressBar
-        tone={tone}
-        label={t('organisation.detail.utilisationOf', { name })}
-        percent={utilisation}
-      />
-    </ListRow>
-  );
-}
 
 export default function SchoolDetailScreen() {
   const { t } = useTranslation();
@@ -77,7 +45,10 @@ export default function SchoolDetailScreen() {
               nameOf={nameOf}
               searchLabel={t('organisation.detail.search')}
               renderItem={load => (
-                <TeacherLoad load={load} isPublished={isPublished} />
+                <ListRow
+                  title={load.name}
+                  aside={<Utilisation load={load} isPublished={isPublished} />}
+                />
               )}
               empty={<Text muted>{t('organisation.detail.noTeachers')}</Text>}
               header={

@@ -31,7 +31,7 @@ test("a school's card opens its detail, which asks for an admin while it has non
   expect(
     await screen.findByText(/until you invite an admin/),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Up to 20 periods a week')).toBeOnTheScreen();
+  expect(screen.getByText('Up to 20 periods')).toBeOnTheScreen();
 });
 
 test("a chart's figures can be read week by week", async () => {

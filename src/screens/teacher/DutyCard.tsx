@@ -2,7 +2,7 @@ import type { Substitution } from '@chalkweek/contract/api/cover';
 import { useTranslation } from 'react-i18next';
 import { useChangeSubstitution } from '../../api/cover';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/layout';
+import { Beside, Row } from '../../components/layout';
 import { confirm } from '../../components/overlays/confirm';
 import { Text } from '../../components/Text';
 import { LessonLine } from '../cover/LessonLine';
@@ -60,13 +60,14 @@ export function DutyCard({ duty, today, isLinked }: Props) {
   const { t } = useTranslation();
   return (
     <LinkedCard isLinked={isLinked}>
-      <LessonLine lesson={duty.lesson} date={duty.date}>
-        <Text variant="label">
-          {t('cover.mine.for', { name: duty.absentTeacherName })}
-        </Text>
-        <SubstitutionBadge substitution={duty} today={today} />
-      </LessonLine>
-      {duty.status === 'proposed' && <AnswerDuty duty={duty} />}
+      <Beside aside={duty.status === 'proposed' && <AnswerDuty duty={duty} />}>
+        <LessonLine lesson={duty.lesson} date={duty.date}>
+          <Text variant="label">
+            {t('cover.mine.for', { name: duty.absentTeacherName })}
+          </Text>
+          <SubstitutionBadge substitution={duty} today={today} />
+        </LessonLine>
+      </Beside>{' '}
     </LinkedCard>
   );
 }

@@ -11,7 +11,7 @@ import { useScreenParams } from '../../navigation/useScreenParams';
 import { useStore } from '../../utils/store';
 import { CancelLeave } from '../cover/leave/LeaveActions';
 import { LeaveBadge, LeaveLine } from '../cover/leave/LeaveCard';
-import { LinkedCard, linkedFirst } from '../cover/LinkedCard';
+import { LinkedCard, bringToTop } from '../cover/LinkedCard';
 import { useToday } from '../cover/useToday';
 import { QueuedLeaveCard } from './QueuedLeaveCard';
 import { RequestLeaveSheet } from './RequestLeaveSheet';
@@ -45,7 +45,7 @@ export default function MyLeaveScreen() {
                 <Button {...request} />
               </EmptyState>
             )}
-            {linkedFirst(schedule.leave, ({ id }) => id === leaveId).map(
+            {bringToTop(schedule.leave, ({ id }) => id === leaveId).map(
               leave => (
                 <LinkedCard key={leave.id} isLinked={leave.id === leaveId}>
                   <LeaveLine

@@ -17,7 +17,7 @@ const ICONS = {
   republish: 'send-outline',
   duplicate: 'content-copy',
   repair: 'wrench-outline',
-  improve: 'auto-fix',
+  improve: 'trending-up',
   print: 'printer-outline',
   csv: 'file-delimited-outline',
   delete: 'trash-can-outline',

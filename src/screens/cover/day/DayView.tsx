@@ -1,4 +1,4 @@
-import type { CoverDay } from '@chalkweek/contract/api/cover';
+import type { Absence, CoverDay } from '@chalkweek/contract/api/cover';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Tiles } from '../../../components/layout';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { KpiTile } from '../../../components/tiles';
-import { linkedFirst } from '../LinkedCard';
+import { bringToTop } from '../LinkedCard';
 import { AbsenceCard } from './AbsenceCard';
 import { SuggestSheet } from './SuggestSheet';
 
@@ -15,6 +15,9 @@ interface Props {
   firstTeacherId?: string;
   onRecord: () => void;
 }
+
+const needsCover = ({ lessons }: Absence) =>
+  lessons.some(({ substitution }) => !substitution);
 
 export function DayView({ day, firstTeacherId, onRecord }: Props) {
   const { t } = useTranslation();
@@ -66,8 +69,8 @@ export function DayView({ day, firstTeacherId, onRecord }: Props) {
           />
         </EmptyState>
       )}
-      {linkedFirst(
-        absences,
+      {bringToTop(
+        bringToTop(absences, needsCover),
         ({ teacherId }) => teacherId === firstTeacherId,
       ).map(absence => (
         <AbsenceCard

@@ -8,7 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { useAssignSubstitute, useSuggestions } from '../../../api/cover';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Column } from '../../../components/layout';
+import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -30,16 +30,18 @@ function CandidateRow({ candidate, missed, busy, onPress }: RowProps) {
   const { t } = useTranslation();
   const { teacherId, name, teachesSubject, periods } = candidate;
   const score = Number(candidate.score.toFixed(1));
-  const why = factLine(
-    teachesSubject
-      ? t('cover.suggest.teaches', { subject: missed.lesson.subjectName })
-      : t('cover.suggest.otherSubject'),
+  const expertise = t(
+    teachesSubject ? 'cover.suggest.teaches' : 'cover.suggest.otherSubject',
+    { subject: missed.lesson.subjectName },
+  );
+  const load = factLine(
     t('cover.suggest.load', {
       periods,
       maximum: candidate.maxPeriodsPerWeek,
     }),
     t('cover.suggest.covers', { count: candidate.coversThisWeek }),
   );
+  const why = factLine(expertise, load);
   const trailing = busy ? (
     <ActivityIndicator aria-hidden color={colours.primary} />
   ) : (
@@ -55,14 +57,21 @@ function CandidateRow({ candidate, missed, busy, onPress }: RowProps) {
   return (
     <ListRow
       title={name}
-      subtitle={why}
+      subtitle={load}
       aria-label={t('cover.suggest.assign', { name, score, why })}
       trailing={trailing}
       onPress={onPress}
     >
-      {missed.declinedBy.some(each => each.teacherId === teacherId) && (
-        <Badge tone="danger" label={t('cover.suggest.declined')} />
-      )}
+      <Row wrap gap="xs">
+        <Badge
+          tone={teachesSubject ? 'success' : 'neutral'}
+          icon={teachesSubject ? 'check-bold' : undefined}
+          label={expertise}
+        />
+        {missed.declinedBy.some(each => each.teacherId === teacherId) && (
+          <Badge tone="danger" label={t('cover.suggest.declined')} />
+        )}
+      </Row>
     </ListRow>
   );
 }

@@ -60,7 +60,7 @@ export function CancelLeave({ leave }: { leave: Leave }) {
   return (
     <IconButton
       plain
-      icon="trash-can-outline"
+      icon="close-circle-outline"
       label={t('cover.leave.cancelFor', {
         name: leave.teacherName,
         when: leaveText(leave),

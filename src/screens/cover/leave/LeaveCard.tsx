@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { IconPlate } from '../../../components/Icon';
-import { Column, Row } from '../../../components/layout';
+import { Beside, Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../theme/tokens';
 import { LinkedCard } from '../LinkedCard';
@@ -67,13 +67,16 @@ interface Props {
 /** Leave with what an admin can do about it. */
 export const LeaveCard = ({ leave, withName, isLinked }: Props) => (
   <LinkedCard isLinked={isLinked}>
-    <LeaveLine
-      leave={leave}
-      name={withName ? leave.teacherName : undefined}
-      when={leaveText(leave)}
-      badge={<LeaveBadge status={leave.status} />}
-      action={leave.status === 'approved' && <CancelLeave leave={leave} />}
-    />
-    {leave.status === 'requested' && <AnswerRequest leave={leave} />}
+    <Beside
+      aside={leave.status === 'requested' && <AnswerRequest leave={leave} />}
+    >
+      <LeaveLine
+        leave={leave}
+        name={withName ? leave.teacherName : undefined}
+        when={leaveText(leave)}
+        badge={<LeaveBadge status={leave.status} />}
+        action={leave.status === 'approved' && <CancelLeave leave={leave} />}
+      />
+    </Beside>{' '}
   </LinkedCard>
 );

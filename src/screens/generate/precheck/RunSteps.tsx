@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 
 const STEPS = [
   ['place', 'puzzle-outline'],
-  ['improve', 'trending-down'],
+  ['improve', 'trending-up'],
   ['draft', 'calendar-edit'],
 ] as const;
 

@@ -44,7 +44,7 @@ export function DraftCard({ job, versionId, version, isOutdated }: Props) {
           {canImprove && (
             <Button
               variant="secondary"
-              icon="trending-down"
+              icon="trending-up"
               label={t('generate.result.keepImproving')}
               busy={start.isPending}
               onPress={() => start.improve(versionId)}
@@ -53,7 +53,7 @@ export function DraftCard({ job, versionId, version, isOutdated }: Props) {
         </>
       }
     >
-      {isOutdated && (
+      {isOutdated && version?.status === 'draft' && (
         <Banner
           tone="warning"
           message={t('generate.result.outdated')}

@@ -34,6 +34,7 @@ export function ClassSheet({
     <RowSheet {...sheet} title={t(`setup.classes.${row ? 'edit' : 'add'}`)}>
       <TextField label={t('setup.name')} autoFocus={!row} {...field('name')} />
       <TextField
+        optional
         label={t('setup.classes.stage')}
         placeholder={t('setup.classes.stagePlaceholder')}
         {...field('stage')}

@@ -27,7 +27,7 @@ export function ByTeacher(view: ViewProps) {
           />
         );
       }}
-      renderTools={teacher => (
+      renderFooter={teacher => (
         <TeacherAvailability teacher={teacher} week={week} />
       )}
     />

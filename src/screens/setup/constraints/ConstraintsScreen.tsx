@@ -47,7 +47,7 @@ export default function ConstraintsScreen() {
       subtitle={rows && t('setup.requirements.count', { count: rows.length })}
       actions={[
         {
-          icon: 'table-arrow-up',
+          icon: 'file-table-outline',
           label: t('setup.requirements.import'),
           onPress: () => setParams({ action: 'import' }),
         },

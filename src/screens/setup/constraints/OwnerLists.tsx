@@ -1,7 +1,7 @@
 import { factLine } from '@chalkweek/contract/phrases';
 import type { Requirement } from '@chalkweek/contract/school';
 import { namesOf } from '@chalkweek/engine/names';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SetupIndex } from '../../../api/setup';
 import { PickerField } from '../../../components/fields/PickerField';
@@ -34,7 +34,8 @@ interface Props<Owner> extends ViewProps {
   owners: Owner[];
   rowsByOwner: ReadonlyMap<string | undefined, Requirement[]>;
   renderLoad: (owner: Owner, rows: Requirement[]) => ReactNode;
-  renderTools: (owner: Owner, rows: Requirement[]) => ReactNode;
+  renderTools?: (owner: Owner, rows: Requirement[]) => ReactNode;
+  renderFooter?: (owner: Owner) => ReactElement;
 }
 
 /** Every class or teacher with their load or, once one is chosen, its requirements. */
@@ -55,6 +56,7 @@ export function OwnerLists<
   rowsByOwner,
   renderLoad,
   renderTools,
+  renderFooter,
 }: Props<Owner>) {
   const { t } = useTranslation();
   const flagsOf = useFlags();
@@ -77,15 +79,18 @@ export function OwnerLists<
               closureFact(owner),
             )}
             onPress={() => onChoose(owner.id)}
-          >
-            {renderLoad(owner, rowsOf(owner))}
-            <ProblemCount
-              flags={[
-                ...flagsOf(table, [owner]),
-                ...flagsOf('requirements', rowsOf(owner)),
-              ]}
-            />
-          </ListRow>
+            aside={
+              <>
+                {renderLoad(owner, rowsOf(owner))}
+                <ProblemCount
+                  flags={[
+                    ...flagsOf(table, [owner]),
+                    ...flagsOf('requirements', rowsOf(owner)),
+                  ]}
+                />
+              </>
+            }
+          />
         )}
         empty={<NoRows list={table} onAdd={() => openScreen(screen)} />}
       />
@@ -119,7 +124,7 @@ export function OwnerLists<
           </Row>
           {renderLoad(chosen, rows)}
           <FlagBanners flags={ownFlags} />
-          {renderTools(chosen, rows)}
+          {renderTools?.(chosen, rows)}
         </>
       }
       renderItem={row => (
@@ -133,6 +138,7 @@ export function OwnerLists<
           onPress={() => editor.open(row.id)}
         />
       )}
+      footer={renderFooter?.(chosen)}
       empty={<NoRows list="requirements" onAdd={editor.add} />}
     />
   );

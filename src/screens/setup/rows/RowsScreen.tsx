@@ -5,6 +5,7 @@ import { type SetupIndex, useSetup } from '../../../api/setup';
 import { SearchList } from '../../../components/lists/SearchList';
 import { Screen } from '../../../components/screen/Screen';
 import { Loaded } from '../../../components/states/Loaded';
+import { NextStep } from '../NextStep';
 import { nameOf } from '../wording';
 import { NoRows } from './NoRows';
 import { useRowEditor } from './useRowEditor';
@@ -59,7 +60,14 @@ export function RowsScreen<List extends NamedList>({
           <>
             <SearchList
               items={rows}
-              header={header}
+              header={
+                rows.length > 0 && (
+                  <>
+                    <NextStep school={setup.school} after={list} />
+                    {header}
+                  </>
+                )
+              }
               nameOf={nameOf}
               textOf={row => `${row.name} ${describe(row, setup)}`}
               searchLabel={t(`setup.${words}.search`)}

@@ -35,7 +35,6 @@ export function ColourField({
         ))}
       </Row>
       <TextField
-        hideLabel
         label={t('setup.subjects.ownColour')}
         autoCapitalize="characters"
         autoCorrect={false}

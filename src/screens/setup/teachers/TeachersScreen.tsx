@@ -17,11 +17,16 @@ export default function TeachersScreen() {
       renderRow={(shown, { id }) => {
         const load = workloads?.byTeacher.get(id);
         return (
-          <ListRow {...shown} {...linkTo('TeacherDetail', { teacherId: id })}>
-            {workloads && load && (
-              <Utilisation load={load} isPublished={workloads.isPublished} />
-            )}
-          </ListRow>
+          <ListRow
+            {...shown}
+            {...linkTo('TeacherDetail', { teacherId: id })}
+            aside={
+              workloads &&
+              load && (
+                <Utilisation load={load} isPublished={workloads.isPublished} />
+              )
+            }
+          />
         );
       }}
       Sheet={TeacherSheet}

@@ -43,7 +43,7 @@ export function SlotsField({ field }: Props) {
     const insert = (
       <IconButton
         plain
-        icon="table-row-plus-before"
+        icon="playlist-plus"
         label={t('setup.timings.insertSlot', { number })}
         disabled={isFull}
         onPress={() => onChange(withBreakBefore(slots, position))}

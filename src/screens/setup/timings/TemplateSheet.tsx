@@ -2,6 +2,7 @@ import { resources, type SetupRow } from '@chalkweek/contract/api/setup';
 import { weekdayName } from '@chalkweek/contract/phrases';
 import type { Template } from '@chalkweek/contract/school';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/choices';
 import { Field } from '../../../components/fields/Field';
 import { MoreOptions } from '../../../components/fields/MoreOptions';
@@ -73,6 +74,7 @@ export function TemplateSheet({
               aria-label={weekdayName(weekday)}
               selected={days.includes(weekday)}
               onPress={() => toggleDay(weekday)}
+              style={styles.day}
             />
           ))}
         </Row>
@@ -88,3 +90,7 @@ export function TemplateSheet({
     </RowSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { flexGrow: 1, maxWidth: 64, paddingHorizontal: 0 },
+});

@@ -7,6 +7,7 @@ import { Section } from '../../../components/Card';
 import { Screen } from '../../../components/screen/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { Loaded } from '../../../components/states/Loaded';
+import { NextStep } from '../NextStep';
 import { useRowEditor } from '../rows/useRowEditor';
 import { TemplateCard } from './TemplateCard';
 import { TemplateSheet } from './TemplateSheet';
@@ -43,6 +44,7 @@ export default function TimingsScreen() {
             </EmptyState>
           ) : (
             <>
+              <NextStep school={school} after="timings" />
               <WeekCard school={school} />
               <Section title={t('setup.timings.templates')}>
                 {school.templates.map(template => (

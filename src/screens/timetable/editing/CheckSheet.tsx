@@ -5,6 +5,7 @@ import type { Violation } from '@chalkweek/engine/rules/violation';
 import { describeScorePart } from '@chalkweek/engine/score/bearers';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useStartGeneration } from '../../../api/generation';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -18,6 +19,7 @@ import type { Check } from './useCheck';
 import type { Editor } from './useEditor';
 
 export interface CheckSheetProps {
+  versionId: string;
   grid: Grid;
   editor: Editor;
   check: Check;
@@ -25,8 +27,15 @@ export interface CheckSheetProps {
 }
 
 /** Every broken rule, each leading to a week that shows it, and what makes up the score. */
-export function CheckSheet({ grid, editor, check, onClose }: CheckSheetProps) {
+export function CheckSheet({
+  versionId,
+  grid,
+  editor,
+  check,
+  onClose,
+}: CheckSheetProps) {
   const { t } = useTranslation();
+  const start = useStartGeneration();
   const { index } = grid;
   const { violations, score } = check;
   const count = violations.length;
@@ -66,6 +75,15 @@ export function CheckSheet({ grid, editor, check, onClose }: CheckSheetProps) {
           count > 0 ? 'grid.check.problemsMessage' : 'grid.check.validMessage',
         )}
       />
+      {count > 0 && (
+        <Button
+          variant="secondary"
+          icon="wrench-outline"
+          label={t('grid.check.repair')}
+          busy={start.isPending}
+          onPress={() => start.repair(versionId).then(onClose)}
+        />
+      )}
       {orphans.length > 0 && (
         <Button
           variant="secondary"

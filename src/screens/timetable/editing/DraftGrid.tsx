@@ -118,7 +118,14 @@ export function DraftGrid({ version }: { version: Version }) {
         grid={grid}
         cellAt={cellAt}
         following={held?.face[0]}
-        status={<CheckButton grid={grid} editor={editor} check={check} />}
+        status={
+          <CheckButton
+            versionId={version.id}
+            grid={grid}
+            editor={editor}
+            check={check}
+          />
+        }
         windowRef={zones.windowRef}
         scrolling={edges.scrolling}
       />
