@@ -24,7 +24,7 @@ export const ownersOf = (db: Queryable, membershipIds: string[]) =>
 
 /**
  * Makes changes to a user's roles and links take turns, whichever school they come
- * from. Users are always locked in the order of their addresses, after any school.
+ * from. Users are locked after any school, in the order of their addresses.
  */
 export async function lockUsers(tx: Transaction, which: SQL) {
   const locked = await tx

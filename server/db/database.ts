@@ -13,6 +13,22 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The database, or a transaction in it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+const MOST_ATTEMPTS = 3;
+
+/** Two schools can wait for each other's users. PostgreSQL then undoes one, which starts again. */
+async function outlastingDeadlocks<Result>(transaction: () => Promise<Result>) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await transaction();
+    } catch (error) {
+      const cause = driverError(error);
+      const isDeadlock =
+        cause instanceof pg.DatabaseError && cause.code === '40P01';
+      if (!isDeadlock || attempt === MOST_ATTEMPTS) throw error;
+    }
+  }
+}
+
 export function openDatabase(url: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -35,7 +51,9 @@ export function openDatabase(url: string, log: Logger): Database {
       throw new DrizzleQueryError('begin', [], cause);
     });
     try {
-      return await drizzle({ client, casing }).transaction(work, config);
+      return await outlastingDeadlocks(() =>
+        drizzle({ client, casing }).transaction(work, config),
+      );
     } finally {
       client.release();
     }
