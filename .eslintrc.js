@@ -1,30 +1,37 @@
-const area = name => [
-  `**/${name}/**`,
-  `@chalkweek/${name}`,
-  `@chalkweek/${name}/**`,
-];
+const area = name => ({
+  group: [`**/${name}/**`, `@chalkweek/${name}`, `@chalkweek/${name}/**`],
+  message: `Imports run one way: this folder may not use ${name}/.`,
+});
 
-const forbidImports = (...areas) => ({
-  'no-restricted-imports': [
-    'error',
-    {
-      patterns: areas.map(name => ({
-        group: area(name),
-        message: `Imports run one way: this folder may not use ${name}/.`,
-      })),
-    },
-  ],
+const NOT_SHIPPED = ['dev', 'test', 'e2e', 'bench'].map(area);
+const NODE = { group: ['node:*'], message: 'This also runs on a phone.' };
+
+const apart = (...group) => ({
+  group,
+  message:
+    'The validator and the search share no code, so that each checks the other.',
+});
+const SEARCH = apart('**/search/**');
+const VALIDATOR = apart(
+  '**/validate',
+  '**/bookings',
+  '**/rules/**',
+  '**/score/**',
+);
+
+const forbid = patterns => ({
+  'no-restricted-imports': ['error', { patterns }],
 });
 
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', '**/test/**'];
 
 /** Tests may use the stand-ins in dev/. Nothing that ships may. */
-const layer = (files, above) => [
-  { files, rules: forbidImports(...above) },
+const layer = (files, above, ...more) => [
+  { files, rules: forbid(above.map(area)) },
   {
     files,
     excludedFiles: TESTS,
-    rules: forbidImports(...above, 'dev', 'test'),
+    rules: forbid([...above.map(area), ...NOT_SHIPPED, ...more]),
   },
 ];
 
@@ -51,8 +58,15 @@ module.exports = {
     },
     ...layer(['index.js', 'App.tsx', 'src/**', 'web/**'], ['server']),
     ...layer(['server/**'], ['src']),
-    ...layer(['engine/**'], ['src', 'server']),
-    ...layer(['contract/**'], ['src', 'server', 'engine']),
+    ...layer(['engine/**'], ['src', 'server'], NODE),
+    ...layer(['engine/search/**'], ['src', 'server'], NODE, VALIDATOR),
+    ...layer(
+      ['engine/{validate,bookings}.ts', 'engine/{rules,score}/**'],
+      ['src', 'server'],
+      NODE,
+      SEARCH,
+    ),
+    ...layer(['contract/**'], ['src', 'server', 'engine'], NODE),
     // The search keeps each day in the bits of an integer.
     { files: ['engine/**'], rules: { 'no-bitwise': 'off' } },
     {
