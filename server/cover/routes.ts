@@ -13,6 +13,7 @@ import { getSchedule } from '@chalkweek/contract/api/schedule';
 import type { FastifyInstance } from 'fastify';
 import { schoolToday } from '../clock';
 import { route } from '../http/route';
+import { unlessUnchanged } from '../http/unchanged';
 import { loadVacancy } from './candidates';
 import { closeSchool, reopenSchool } from './closedDates';
 import { changeCover } from './context';
@@ -82,14 +83,11 @@ export function coverRoutes(app: FastifyInstance) {
   closedDateRoutes(app);
 
   route(app, getSchedule, async call => {
-    const { caller, params, request, reply } = call;
+    const { caller, params, reply } = call;
     const stamp = await readScheduleStamp(call, {
       ...params,
       userId: caller.userId,
     });
-    reply.header('etag', stamp.etag);
-    if (request.headers['if-none-match'] === stamp.etag)
-      return reply.code(304).send();
-    return loadSchedule(call, stamp);
+    return unlessUnchanged(reply, stamp, () => loadSchedule(call, stamp));
   });
 }

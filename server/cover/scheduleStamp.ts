@@ -9,9 +9,6 @@ import type { Services } from '../services';
 import { versions } from '../versions/tables';
 import { scheduleRevisions, substitutions } from './tables';
 
-/** Raise this when the schedule changes shape, so that no browser keeps an old one. */
-const FORMAT = 1;
-
 const userId = sql.placeholder('userId');
 const now = sql`${sql.placeholder('now')}::timestamptz`;
 
@@ -62,26 +59,16 @@ const stampQuery = preparedOnce(db =>
     .prepare('schedule_stamp'),
 );
 
-/** Checks that the user is this teacher, and gives a tag that changes whenever their schedule does. */
+/** Checks that the user is this teacher, and gives a stamp that changes whenever their schedule does. */
 export async function readScheduleStamp(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   asked: { userId: string; schoolId: string; teacherId: string },
 ) {
   const [row] = await stampQuery(db).execute({ ...asked, now: clock.now() });
   if (!row) throw accessDenied();
-  const { timezone, versionId, closedDatesRevision, revision, unread } = row;
   const today = schoolToday(clock, row);
-  const schoolTag = [today, versionId, closedDatesRevision].join('_');
-  const tag = [FORMAT, schoolTag, revision, unread, row.nextDutyEnd].join('_');
-  return {
-    ...asked,
-    teacherSince: row.teacherSince,
-    timezone,
-    today,
-    unread,
-    schoolTag,
-    etag: `W/"${tag}"`,
-  };
+  const schoolTag = [today, row.versionId, row.closedDatesRevision].join('_');
+  return { ...asked, ...row, today, schoolTag };
 }
 
 export type ScheduleStamp = Awaited<ReturnType<typeof readScheduleStamp>>;

@@ -7,7 +7,7 @@ import type { Transaction } from '../db/database';
 import { invalid } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
 import { enqueue } from '../queue/queues';
-import { loadSchool } from '../setup/loadSchool';
+import { readSchool } from '../setup/readSchool';
 import { loadVersionSummary } from '../versions/read';
 import { readJob, readLatestJob } from './jobs';
 import { generationJobs, type JobRow } from './tables';
@@ -25,7 +25,7 @@ export async function startJob(tx: Transaction, run: Run) {
   const latest = await readLatestJob(tx, schoolId);
   if (latest && isUnderWay(latest)) return latest;
 
-  const missing = missingParts(await loadSchool(tx, schoolId)).map(part =>
+  const missing = missingParts(await readSchool(tx, schoolId)).map(part =>
     t(`server.generation.parts.${part}`),
   );
   if (missing.length > 0) {

@@ -9,10 +9,10 @@ import { conflict } from '../http/refusal';
 import { route } from '../http/route';
 import { changeSetup } from '../setup/changeSetup';
 import { countSetup } from '../setup/counts';
-import { loadSchool } from '../setup/loadSchool';
+import { readSchool } from '../setup/readSchool';
 
 export function schoolFileRoutes(app: FastifyInstance) {
-  route(app, exportSchoolFile, ({ db, school }) => loadSchool(db, school.id));
+  route(app, exportSchoolFile, ({ db, school }) => readSchool(db, school.id));
 
   route(app, importSchoolFile, async ({ db, school, body }) => {
     const imported = await db.transaction(tx =>

@@ -9,7 +9,7 @@ import { invalid, invalidField, invalidFields } from '../http/refusal';
 import { lockSchool } from '../organisations/lockSchool';
 import { isUsableZone } from '../organisations/timezones';
 import { retimeDrafts } from '../versions/retiming';
-import { loadSchool } from './loadSchool';
+import { readSchool } from './readSchool';
 import { saveSetup } from './saveSetup';
 import type { Shift } from './shifts';
 
@@ -27,7 +27,7 @@ export async function changeSetup(
   change: (school: School, revision: number) => unknown,
 ): Promise<School> {
   const { setupRevision } = await lockSchool(tx, schoolId);
-  const before = await loadSchool(tx, schoolId);
+  const before = await readSchool(tx, schoolId);
   const after = checkedSchool(
     await change(structuredClone(before), setupRevision),
   );
@@ -46,7 +46,7 @@ export async function editSetup(
   edit: (school: School) => Edited | Promise<Edited>,
 ) {
   const { setupRevision } = await lockSchool(tx, schoolId);
-  const before = await loadSchool(tx, schoolId);
+  const before = await readSchool(tx, schoolId);
   const edited = await edit(before);
   const { school: after, shifts } =
     'shifts' in edited ? edited : { school: edited, shifts: [] };

@@ -15,8 +15,9 @@ import type { Transaction } from '../db/database';
 import type { ScopedSchool } from '../http/access';
 import { stale } from '../http/refusal';
 import { route } from '../http/route';
+import { unlessUnchanged } from '../http/unchanged';
 import { type Edited, editSetup } from './changeSetup';
-import { loadSetup } from './loadSchool';
+import { readSetup, readSetupStamp } from './readSchool';
 import { copiesOf, withRequirement } from './requirements';
 import { refuseStale, stampOf, withClass, withNamedRow } from './rows';
 import { withDayAssigned, withTemplate } from './timings';
@@ -55,7 +56,7 @@ function resourceRoutes<Form extends object>(
   route(
     app,
     calls.list,
-    async ({ school }) => (await loadSetup(db, school.id))[list],
+    async ({ school }) => (await readSetup(db, school.id))[list],
   );
 
   route(app, calls.create, ({ school, body }) =>
@@ -84,7 +85,11 @@ function resourceRoutes<Form extends object>(
 }
 
 export function setupRoutes(app: FastifyInstance) {
-  route(app, getSetup, ({ db, school }) => loadSetup(db, school.id));
+  route(app, getSetup, async ({ db, school, reply }) =>
+    unlessUnchanged(reply, await readSetupStamp(db, school.id), () =>
+      readSetup(db, school.id),
+    ),
+  );
 
   resourceRoutes(app, resources.templates, withTemplate);
   resourceRoutes(app, resources.requirements, withRequirement);
@@ -111,7 +116,7 @@ export function setupRoutes(app: FastifyInstance) {
   route(app, assignDay, ({ db, school, body }) =>
     db.transaction(async tx => {
       await editSetup(tx, school.id, async today => {
-        const { dayAssignments } = await loadSetup(tx, school.id);
+        const { dayAssignments } = await readSetup(tx, school.id);
         const current = dayAssignments.find(
           day => day.weekday === body.weekday,
         );

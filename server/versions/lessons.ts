@@ -1,8 +1,9 @@
 import type { StoredLesson } from '@chalkweek/contract/api/versions';
 import type { Lesson } from '@chalkweek/contract/timetable';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { insertMany } from '../db/insertMany';
+import { jsonRows } from '../db/jsonRows';
 import { lessons } from './tables';
 
 export interface VersionKey {
@@ -16,24 +17,23 @@ export async function loadLessons(
 ): Promise<StoredLesson[]> {
   const { id, requirementId, weekday, slotIndex, teacherId, roomId, locked } =
     lessons;
-  const rows = await db
-    .select({
+  const list = jsonRows(lessons, {
+    fields: {
       id,
       requirementId,
       weekday,
       slotIndex,
       teacherId,
       roomId,
-      locked,
-    })
-    .from(lessons)
-    .where(eq(lessons.versionId, versionId))
-    .orderBy(weekday, slotIndex, requirementId, id);
-  return rows.map(row => ({
-    ...row,
-    roomId: row.roomId ?? undefined,
-    locked: row.locked || undefined,
-  }));
+      locked: sql`nullif(${locked}, false)`,
+    },
+    where: eq(lessons.versionId, versionId),
+    orderBy: [weekday, slotIndex, requirementId, id],
+  });
+  const { rows } = await db.execute<{ list: StoredLesson[] }>(
+    sql`select ${list} as list`,
+  );
+  return rows[0].list;
 }
 
 /** Each lesson gets a new id, even if it came from another version with one. */

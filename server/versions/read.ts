@@ -3,7 +3,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Queryable } from '../db/database';
 import { found } from '../http/refusal';
-import { readSchool } from '../setup/readSchool';
+import { readSchool, readSetupStamp } from '../setup/readSchool';
 import { loadLessons, type VersionKey } from './lessons';
 import { versions } from './tables';
 
@@ -42,6 +42,13 @@ export async function loadVersionSummary(
 ): Promise<VersionSummary> {
   const [summary] = await summaries(db).where(hasKey(key));
   return found(summary);
+}
+
+/** Changes with all that `loadVersion` gives: every change to lessons moves `updatedAt`. */
+export async function readVersionStamp(db: Queryable, key: VersionKey) {
+  const summary = await loadVersionSummary(db, key);
+  const isDraft = summary.status === 'draft';
+  return [summary, isDraft && (await readSetupStamp(db, key.schoolId))];
 }
 
 export async function loadVersion(
