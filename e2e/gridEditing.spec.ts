@@ -111,7 +111,7 @@ test('a broken lesson is marked, parked in the tray and dragged back in', async 
   const school = await stack.make.school({ setup });
   await school.draft();
   const page = await openAs(school.admin, '/timetable');
-  const tray = page.getByRole('group', { name: 'Tray' });
+  const tray = page.getByRole('group', { name: 'To place' });
 
   await expect(period(page, 'Monday, P1')).toHaveAccessibleName(
     /Ada Okafor is unavailable/,

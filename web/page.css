@@ -29,7 +29,7 @@ body {
   outline-offset: 2px;
 }
 
-:is(input, textarea):is(:focus-visible, :focus-within) {
+:is(input:not([role='switch']), textarea):is(:focus-visible, :focus-within) {
   outline: 2px solid #4f46e5;
   outline-offset: -1px;
 }

@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 4,
-    borderRadius: radii.pill,
+    borderRadius: radii.md,
   },
 });

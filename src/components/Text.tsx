@@ -44,7 +44,7 @@ export function Text({
 const styles = StyleSheet.create({
   ...typography,
   // A right-to-left name stays in line with its neighbours.
-  text: { flexShrink: 1, textAlign: 'left' },
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
 });

@@ -26,7 +26,11 @@ export function KpiTile({
     <Frame
       {...press}
       accessible
-      style={[styles.kpi, { backgroundColor: wash, borderColor: tint }]}
+      style={[
+        styles.kpi,
+        !icon && styles.compact,
+        { backgroundColor: wash, borderColor: tint },
+      ]}
     >
       {icon && (
         <View style={styles.kpiIcon}>
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     borderWidth: 1,
   },
+  compact: { paddingRight: space.xs },
   kpiIcon: { marginBottom: space.sm },
   iconTile: {
     alignItems: 'center',

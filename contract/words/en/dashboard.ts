@@ -7,7 +7,7 @@ export const dashboard = {
     unknown: '–',
     noTimetable: 'None yet',
     timetable: 'Timetable',
-    version: 'Timetable, version {{number}}',
+    version: 'Timetable, version\u00A0{{number}}',
     starts: 'Version {{number}} starts on {{date}}',
   },
 

@@ -35,7 +35,7 @@ export const generate = {
     importFile: 'Import a school file',
   },
   midTerm: {
-    title: 'Changed something in mid-term?',
+    title: 'A change in mid-term?',
     hint: 'Run starts afresh. Repair fits the published timetable to today’s set-up, and moves as few lessons as it can.',
     action: 'Repair version {{number}}',
   },

@@ -45,7 +45,7 @@ export const grid = {
     validMessage: 'This draft meets every constraint, and can be published.',
     problems_one: '1 problem',
     problems_other: '{{count}} problems',
-    problemsMessage: 'These must be fixed before the draft can be published.',
+    problemsMessage: 'A draft can be published once it has none.',
     repair: 'Repair in a new draft',
     penalty: 'Penalty {{penalty}}',
     lowerIsBetter: 'Lower is better.',
@@ -88,7 +88,7 @@ export const grid = {
     otherSubject: 'Does not teach {{subject}}',
   },
   tray: {
-    title: 'Tray',
+    title: 'To place',
     item_one: '{{lesson}}',
     item_other: '{{lesson}} × {{count}}',
   },

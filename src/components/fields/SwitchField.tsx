@@ -1,12 +1,19 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { colours, sizes } from '../../theme/tokens';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { type ControlProps, Field } from './Field';
 
-// A browser's switch has a second thumb colour, which React Native's types do not know.
-const thumb = { thumbColor: colours.card, activeThumbColor: colours.card };
-const track = { false: colours.outline, true: colours.primary };
+/** Except on iOS the thumb overhangs its track, where a white one would vanish. */
+const paint = (isOn?: boolean) =>
+  Platform.OS === 'ios'
+    ? { trackColor: { false: colours.outline, true: colours.primary } }
+    : {
+        trackColor: { false: colours.border, true: colours.tint },
+        thumbColor: isOn ? colours.primary : colours.outline,
+        // Only a browser's switch has this.
+        activeThumbColor: colours.primary,
+      };
 
 export const SwitchField = ({
   label,
@@ -33,8 +40,7 @@ export const SwitchField = ({
         ) : null}
       </Pressable>
       <Switch
-        {...thumb}
-        trackColor={track}
+        {...paint(value)}
         aria-label={label}
         disabled={disabled}
         value={value ?? false}

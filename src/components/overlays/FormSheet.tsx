@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FormStatus } from '../../hooks/useApiForm';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { SubmitContext } from '../fields/Field';
@@ -28,6 +29,7 @@ export function FormSheet({
   ...sheet
 }: Props) {
   const { t } = useTranslation();
+  const hasRoomToCancel = useIsWide() || !otherSubmit;
 
   async function close() {
     const mayClose =
@@ -57,12 +59,14 @@ export function FormSheet({
             style={styles.apart}
           />
         )}
-        <Button
-          variant="secondary"
-          tone="neutral"
-          label={t('common.cancel')}
-          onPress={close}
-        />
+        {hasRoomToCancel && (
+          <Button
+            variant="secondary"
+            tone="neutral"
+            label={t('common.cancel')}
+            onPress={close}
+          />
+        )}
         {otherSubmit && <Button variant="secondary" {...otherSubmit} />}
         <Button
           label={submitLabel ?? t('common.save')}

@@ -48,6 +48,7 @@ export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
       style={[
         styles.bar,
         isWide && styles.wide,
+        room < 10 * LETTER && styles.crowded,
         { minHeight: top + sizes.topBar, paddingTop: top + space.xs },
       ]}
     >
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
     borderColor: colours.border,
     backgroundColor: colours.card,
   },
+  crowded: { gap: space.xs, paddingHorizontal: space.xs },
   wide: { paddingHorizontal: space.lg },
 });

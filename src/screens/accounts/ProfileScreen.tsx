@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestLink } from '../../api/accounts';
+import { Badge } from '../../components/Badge';
 import { Card, Section } from '../../components/Card';
 import { IconPlate } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -62,12 +63,6 @@ export default function ProfileScreen() {
               {user.displayName}
             </Text>
             <Text muted>{user.email}</Text>
-            <Text variant="label" tone="primary">
-              {t('accounts.profile.roleAt', {
-                role: t(`common.roles.${role}`),
-                place: schoolName ?? orgName,
-              })}
-            </Text>
           </Column>
           <IconButton
             icon="pencil-outline"
@@ -75,6 +70,13 @@ export default function ProfileScreen() {
             onPress={() => setEditing(true)}
           />
         </Row>
+        <Badge
+          tone="primary"
+          label={t('accounts.profile.roleAt', {
+            role: t(`common.roles.${role}`),
+            place: schoolName ?? orgName,
+          })}
+        />
       </Card>
       <PushToggle />
       <Section title={t('accounts.profile.account')}>

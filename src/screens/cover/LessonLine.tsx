@@ -20,7 +20,7 @@ interface Props {
 export function LessonLine({ lesson, date, action, children }: Props) {
   const { slot, colour, roomName } = lesson;
   return (
-    <Row>
+    <Row wrap justify="flex-end">
       <View style={styles.clock}>
         <Text variant="label" tone="primary">
           {slot.start}
@@ -30,7 +30,7 @@ export function LessonLine({ lesson, date, action, children }: Props) {
         </Text>
       </View>
       <View style={[styles.accent, { backgroundColor: colour }]} />
-      <Column grow gap="none">
+      <Column grow gap="none" style={styles.words}>
         <Text variant="strong">{courseText(lesson)}</Text>
         <Text variant="caption" muted>
           {factLine(
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     backgroundColor: tones.primary.wash,
   },
   accent: { alignSelf: 'stretch', width: 4, borderRadius: radii.pill },
+  words: { minWidth: 120 },
   more: { marginTop: 4 },
 });

@@ -50,9 +50,13 @@ export function DateRow({ date, today, onChange }: Props) {
         label={t('cover.day.today')}
         disabled={date === today}
         onPress={() => pick(today)}
+        style={styles.today}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { maxWidth: 420 } });
+const styles = StyleSheet.create({
+  row: { maxWidth: 420 },
+  today: { paddingHorizontal: 2 },
+});
