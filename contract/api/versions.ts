@@ -70,6 +70,15 @@ export const getVersion = endpoint({
   reply: versionSchema,
 });
 
+export const listLessons = endpoint({
+  method: 'GET',
+  path: '/schools/:schoolId/lessons',
+  summary: "List the lessons of a school's published version",
+  access: SCHOOL_READERS,
+  params: schoolParams,
+  reply: z.array(storedLessonSchema),
+});
+
 export type StoredLesson = z.infer<typeof storedLessonSchema>;
 export type GenerationReport = z.infer<typeof generationReportSchema>;
 export type VersionSummary = z.infer<typeof versionSummarySchema>;

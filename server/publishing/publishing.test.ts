@@ -4,7 +4,7 @@ import {
   publishVersion,
 } from '@chalkweek/contract/api/publishing';
 import { listNotifications } from '@chalkweek/contract/api/notifications';
-import { getVersion } from '@chalkweek/contract/api/versions';
+import { getVersion, listLessons } from '@chalkweek/contract/api/versions';
 import { expect, test } from 'vitest';
 import {
   coverLessons,
@@ -29,6 +29,16 @@ const editFirstTeacher = ({ schoolId }, changes) =>
     }),
   );
 const withoutIds = lessons => lessons.map(lesson => ({ ...lesson, id: null }));
+
+test("a school's lessons are those of its published version", async () => {
+  const { admin, params, draft, published } = await make.school();
+  await draft(smallTimetable(1));
+  expect(await admin.call(listLessons, { params })).toEqual([]);
+
+  const versionId = await published();
+  const { lessons } = await admin.call(getVersion, { params: { versionId } });
+  expect(await admin.call(listLessons, { params })).toEqual(lessons);
+});
 
 test('acceptance 07: publishing archives the last version and notifies every teacher', async () => {
   clock.set('2030-01-10T09:00:00Z');
