@@ -9,7 +9,6 @@ import { period } from './support/grid';
 
 const test = base.extend({
   /** What `npm run dev` runs, before its database exists. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async baseURL({}, provide) {
     const database = await createTestDatabase({ migrated: false });
     await database.drop();

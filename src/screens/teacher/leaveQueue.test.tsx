@@ -60,7 +60,7 @@ test('a request whose answer was lost is repeated under the same key', async () 
   expect(sent(api, 'requestKey')).toEqual([key, key]);
 });
 
-test("the first release's queue is sent in order, and only by its own user", async () => {
+test("the first release's queue is sent whole and in order, and only by its own user", async () => {
   await storeFirstReleaseQueue();
   const other = await openMyLeave(
     teacherApi({ user: { ...USER, id: fixedId(4) } }),
@@ -73,7 +73,11 @@ test("the first release's queue is sent in order, and only by its own user", asy
 
   const own = await openMyLeave();
   await wait(POLL_MS);
-  expect(sent(own, 'reason')).toEqual(['Dentist', 'Wedding']);
+  expect(
+    own
+      .callsTo(requestLeave)
+      .map(({ params, body }) => ({ ...params, ...body })),
+  ).toMatchObject(firstReleaseQueue);
 });
 
 test('the teacher is told why a queued request was refused, and it is not repeated', async () => {
