@@ -4,7 +4,6 @@ import {
   check,
   foreignKey,
   index,
-  integer,
   pgEnum,
   pgTable,
   text,
@@ -116,10 +115,3 @@ export const links = pgTable(
   },
   table => [index().on(table.userId), index().on(table.membershipId)],
 );
-
-/** Attempts counted here are shared by every API process. */
-export const rateLimits = pgTable('rate_limits', {
-  key: text().primaryKey(),
-  attempts: integer().notNull(),
-  resetsAt: instant().notNull(),
-});

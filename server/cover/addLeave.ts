@@ -4,9 +4,10 @@ import { t } from '@chalkweek/contract/words';
 import { and, eq } from 'drizzle-orm';
 import { invalidField } from '../http/refusal';
 import { teachers } from '../setup/tables';
-import { type CoverChange, markSchedulesChanged } from './context';
+import type { CoverChange } from './context';
 import { releaseFromDuties } from './leaveEffects';
 import { tellAdminsOfLeave, tellTeacherOfLeave } from './leaveNotices';
+import { markSchedulesChanged } from './scheduleChanges';
 import { loadCalendar } from './schoolCalendar';
 import { leaves } from './tables';
 

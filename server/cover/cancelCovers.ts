@@ -1,7 +1,8 @@
 import { and, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { type CoverChange, markSchedulesChanged } from './context';
+import type { CoverChange } from './context';
 import { tellSubstitutes } from './coverNotices';
+import { markSchedulesChanged } from './scheduleChanges';
 import { isCompleted, teachersIn } from './substitutionState';
 import { isLive, type SubstitutionRow, substitutions } from './tables';
 import type { Period } from './versionsInForce';

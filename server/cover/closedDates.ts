@@ -2,18 +2,12 @@ import type { Closure } from '@chalkweek/contract/api/cover';
 import type { DateRange } from '@chalkweek/contract/api/leave';
 import { datesFromTo } from '@chalkweek/contract/calendar';
 import { t } from '@chalkweek/contract/words';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import { insertMany } from '../db/insertMany';
-import { schools } from '../organisations/tables';
 import { cancelCovers, loadLiveCovers } from './cancelCovers';
 import type { CoverChange } from './context';
+import { markEverySchedule } from './scheduleChanges';
 import { closedDates } from './tables';
-
-const markEverySchedule = ({ tx, school }: CoverChange) =>
-  tx
-    .update(schools)
-    .set({ closedDatesRevision: sql`${schools.closedDatesRevision} + 1` })
-    .where(eq(schools.id, school.id));
 
 export async function closeSchool(
   change: CoverChange,

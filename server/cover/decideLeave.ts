@@ -5,11 +5,12 @@ import { eq } from 'drizzle-orm';
 import { schoolToday } from '../clock';
 import { accessDenied, conflict, stale } from '../http/refusal';
 import type { Member } from '../http/route';
-import { type CoverChange, markSchedulesChanged } from './context';
+import type { CoverChange } from './context';
 import { dropUnneededCover, releaseFromDuties } from './leaveEffects';
 import { tellAdminsOfLeave, tellTeacherOfLeave } from './leaveNotices';
 import { loadLeave } from './leaveRecords';
 import { leaveSeenBy } from './privacy';
+import { markSchedulesChanged } from './scheduleChanges';
 import { leaves } from './tables';
 
 interface Decision {

@@ -1,10 +1,10 @@
 import type { Timings } from '@chalkweek/contract/api/leave';
 import { weekdayOf } from '@chalkweek/contract/calendar';
 import { isAwayIn, overlaps } from '@chalkweek/contract/leaveRules';
-import type { Slot } from '@chalkweek/contract/school';
+import type { Slot, Teacher } from '@chalkweek/contract/school';
 import { matchPublishedSlots } from '../setup/matchSlots';
 import type { PublishedLesson } from './publishedSetup';
-import type { Staff, StaffMember } from './staff';
+import type { Staff } from './staff';
 import type { LeaveRow, SubstitutionRow } from './tables';
 
 /** A lesson's time on one date. */
@@ -18,7 +18,7 @@ interface Occasion {
 
 /** What one teacher has on in the week of an occasion. */
 export interface TeacherWeek {
-  teacher: StaffMember;
+  teacher: Teacher;
   lessons: PublishedLesson[];
   covers: Pick<SubstitutionRow, 'date' | 'lesson'>[];
   leave: LeaveRow[];

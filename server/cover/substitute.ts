@@ -6,8 +6,9 @@ import type { Queryable } from '../db/database';
 import { accessDenied, conflict, found, invalid, stale } from '../http/refusal';
 import type { Member } from '../http/route';
 import { loadVacancy } from './candidates';
-import { type CoverChange, markSchedulesChanged } from './context';
+import type { CoverChange } from './context';
 import { tellAdminsOfDecline, tellSubstitutes } from './coverNotices';
+import { markSchedulesChanged } from './scheduleChanges';
 import {
   lessonColumns,
   substitutionReader,

@@ -1,8 +1,8 @@
 import { callbackify } from 'node:util';
 import type { FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import { eq, inArray, lte, sql } from 'drizzle-orm';
-import { rateLimits } from '../accounts/tables';
 import type { Services } from '../services';
+import { rateLimits } from './tables';
 
 /** Keeps the counts in PostgreSQL, where every API process shares them. */
 export function sharedStore({

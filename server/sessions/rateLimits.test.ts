@@ -4,9 +4,9 @@ import {
   requestPasswordReset,
 } from '@chalkweek/contract/api/auth';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { rateLimits } from '../accounts/tables';
 import { buildApp } from '../app';
 import { serverForSuite } from '../test/suite';
+import { rateLimits } from './tables';
 
 const { app, clock, db, make, services } = await serverForSuite();
 const apps = [app, buildApp(services)];

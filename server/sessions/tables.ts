@@ -1,4 +1,11 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { owningUser } from '../accounts/tables';
 import { createdAt, instant, randomId } from '../db/columns';
 
@@ -29,3 +36,10 @@ export const tokens = pgTable(
   },
   table => [index().on(table.signInId)],
 );
+
+/** Attempts counted here are shared by every API process. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  attempts: integer().notNull(),
+  resetsAt: instant().notNull(),
+});
