@@ -15,10 +15,10 @@ import { getVersion, listVersions } from '@chalkweek/contract/api/versions';
 import { validate } from '@chalkweek/engine/validate';
 import { eq, sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { academy } from '../../dev/server/demo/academy';
 import { SILENCE_LIMIT_SECONDS } from '../generation/jobs';
 import { generationJobs } from '../generation/tables';
 import { freePort } from '../test/freePort';
+import { smallSchool } from '../test/smallSchool';
 import { startSmtpCatcher } from '../test/smtpCatcher';
 import { serverForSuite } from '../test/suite';
 import { buildForSuite } from './test/built';
@@ -40,7 +40,11 @@ async function startRun(api, { admin, params }, body = {}) {
 
 /** A run that has stored a draft, and would go on until its time is up. */
 async function longRun(api) {
-  const school = await make.school({ setup: academy });
+  const setup = smallSchool();
+  // This forces a gap, so the search never ends on a perfect score.
+  setup.requirements[0].fixedSlots = [{ weekday: 1, slotIndex: 0 }];
+  setup.requirements[1].fixedSlots = [{ weekday: 1, slotIndex: 5 }];
+  const school = await make.school({ setup });
   const job = await startRun(api, school, {
     from: { mode: 'improve', versionId: await school.draft([]) },
   });
