@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { schools } from '../organisations/tables';
 import type { CoverChange } from './context';
 import { scheduleRevisions } from './tables';
