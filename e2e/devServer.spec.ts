@@ -17,10 +17,13 @@ const test = base.extend({
       DATABASE_URL: database.url,
       PORT: `${port}`,
     });
-    await dev.printed('Test logins');
-    await provide(`http://localhost:${port}`);
-    expect.soft(await dev.stop('SIGINT')).toBe(0);
-    await database.drop();
+    try {
+      await dev.printed('Test logins');
+      await provide(`http://localhost:${port}`);
+      expect.soft(await dev.stop('SIGINT')).toBe(0);
+    } finally {
+      await database.drop();
+    }
   },
 });
 
