@@ -67,17 +67,17 @@ for (const [device, viewport] of Object.entries({
     }
 
     await addTemplate('Standard day', { periods: 5, minutes: 50 });
-    await page.goto('/subjects');
+    await page.getByRole('link', { name: 'Go on' }).click();
     await addEach('Add subject', COURSES, ({ subject }) => named(subject));
-    await page.goto('/classes');
+    await page.getByRole('link', { name: 'Go on' }).click();
     await addEach('Add class', ['10A', '9A'], named);
-    await page.goto('/teachers');
+    await page.getByRole('link', { name: 'Go on' }).click();
     await addEach('Add teacher', COURSES, async ({ subject, teacher }) => {
       await pickMany('Subjects taught', subject);
       return named(teacher);
     });
 
-    await page.goto('/constraints');
+    await page.getByRole('link', { name: 'Go on' }).click();
     const classes = page.getByRole('button', { name: /0 requirements/ });
     await expect(classes).toContainText(['9A', '10A']);
     await classes.first().click();

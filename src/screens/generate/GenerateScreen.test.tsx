@@ -7,7 +7,7 @@ import {
   startGeneration,
   takeJobResult,
 } from '@chalkweek/contract/api/generation';
-import { getVersion } from '@chalkweek/contract/api/versions';
+import { getVersion, listVersions } from '@chalkweek/contract/api/versions';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createMemoryApi } from '../../../dev/app/memoryApi';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -92,7 +92,7 @@ const FAILED = {
   ],
 };
 
-function openGenerate({ job = null, check = {}, moved } = {}) {
+function openGenerate({ job = null, check = {}, moved, versions = [] } = {}) {
   const api = createMemoryApi();
   api.answer(getPrecheck, () => ({
     missing: [],
@@ -102,6 +102,7 @@ function openGenerate({ job = null, check = {}, moved } = {}) {
     setupRevision: 1,
     ...check,
   }));
+  api.answer(listVersions, () => versions);
   api.answer(getLatestJob, () => ({ job }));
   api.answer(getJob, () => job);
   api.answer(startGeneration, () => (job = JOB));
@@ -121,6 +122,19 @@ function openGenerate({ job = null, check = {}, moved } = {}) {
 
 const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
+
+test('once a version is published, its repair is offered beside a fresh run', async () => {
+  const api = await openGenerate({
+    versions: [
+      { id: 'next', number: 3, status: 'draft' },
+      { id: 'term', number: 2, status: 'published' },
+    ],
+  });
+  await press('Repair version 2');
+  expect(api.callsTo(startGeneration)).toMatchObject([
+    { body: { from: { mode: 'repair', versionId: 'term' } } },
+  ]);
+});
 
 test('a missing part is named, and blocks Run', async () => {
   await openGenerate({ check: { missing: ['teachers'] } });
