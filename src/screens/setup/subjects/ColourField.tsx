@@ -6,7 +6,7 @@ import { TextField } from '../../../components/fields/TextField';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout';
 import { Tappable } from '../../../components/Tappable';
-import { colours, radii } from '../../../theme/tokens';
+import { colours, radii, space } from '../../../theme/tokens';
 
 export function ColourField({
   label,
@@ -18,7 +18,13 @@ export function ColourField({
   const chosen = value?.toUpperCase();
   return (
     <Field label={label}>
-      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
+      <Row
+        wrap
+        gap="xs"
+        role="radiogroup"
+        aria-label={label}
+        style={styles.swatches}
+      >
         {SUBJECT_COLOURS.map((colour, position) => (
           <Tappable
             key={colour}
@@ -47,6 +53,7 @@ export function ColourField({
 }
 
 const styles = StyleSheet.create({
+  swatches: { marginBottom: space.xs },
   swatch: {
     alignItems: 'center',
     justifyContent: 'center',
