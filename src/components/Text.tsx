@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { stylesByToken } from '../theme/stylesByToken';
 import { colours, type Tone, tones, typography } from '../theme/tokens';
 
 interface Props extends TextProps {
@@ -24,7 +25,6 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const plain = muted ? colours.muted : colours.text;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -32,19 +32,24 @@ export function Text({
       style={[
         styles.text,
         styles[variant],
-        { color: colour ?? (tone ? tones[tone].ink : plain) },
+        muted && styles.muted,
+        tone && inks[tone],
         centred && styles.centred,
         grow && styles.grow,
+        colour !== undefined && { color: colour },
         style,
       ]}
     />
   );
 }
 
+const inks = stylesByToken(tones, ({ ink }) => ({ color: ink }));
+
 const styles = StyleSheet.create({
   ...typography,
   // A right-to-left name stays in line with its neighbours.
-  text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'left', color: colours.text },
+  muted: { color: colours.muted },
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
 });

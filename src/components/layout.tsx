@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { stylesByToken } from '../theme/stylesByToken';
 import { colours, space, type Space } from '../theme/tokens';
 
 interface FlexProps extends ViewProps {
@@ -22,17 +23,18 @@ export const Column = ({
   <View
     {...rest}
     style={[
-      { alignItems: align, justifyContent: justify },
-      gap !== 'none' && { gap: space[gap] },
+      gap !== 'none' && gaps[gap],
       grow && styles.grow,
       wrap && styles.wrap,
       style,
+      align && { alignItems: align },
+      justify && { justifyContent: justify },
     ]}
   />
 );
 
 export const Row = ({ style, ...rest }: FlexProps) => (
-  <Column align="center" {...rest} style={[styles.row, style]} />
+  <Column {...rest} style={[styles.row, styles.level, style]} />
 );
 
 /** Lays its children out in equal columns. */
@@ -81,8 +83,11 @@ export const Beside = ({
 
 export const Divider = () => <View style={styles.divider} />;
 
+const gaps = stylesByToken(space, gap => ({ gap }));
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  level: { alignItems: 'center' },
   grow: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
   half: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },

@@ -4,7 +4,14 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { createElement, type ReactNode, Suspense, useMemo } from 'react';
+import {
+  createElement,
+  type ReactNode,
+  Suspense,
+  type SuspenseProps,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Screen } from '../components/screen/Screen';
 import { Splash } from '../components/screen/Splash';
@@ -39,6 +46,13 @@ function useInfo(name: ScreenName): ScreenInfo {
   );
 }
 
+/** React holds a fallback for 300 ms once it is shown, but shows a deferred screen as soon as its code is there. */
+const WhileLoading = ({ fallback, children }: SuspenseProps) => (
+  <Suspense fallback={fallback}>
+    {useDeferredValue(children, fallback)}
+  </Suspense>
+);
+
 function IfAllowed({
   name,
   children,
@@ -52,7 +66,7 @@ function IfAllowed({
     </Screen>
   );
   return mayOpen(useMembership().role, name) ? (
-    <Suspense fallback={loading}>{children}</Suspense>
+    <WhileLoading fallback={loading}>{children}</WhileLoading>
   ) : (
     <AccessDenied />
   );
@@ -69,7 +83,7 @@ export function ScreenHost() {
     <ScreenInfoContext value={useInfo(name)}>
       <ErrorBoundary FallbackComponent={Crashed}>
         {ROUTES[name].kind === 'entry' ? (
-          <Suspense fallback={<Splash />}>{screen}</Suspense>
+          <WhileLoading fallback={<Splash />}>{screen}</WhileLoading>
         ) : (
           <RoleGate>
             <IfAllowed name={name}>{screen}</IfAllowed>

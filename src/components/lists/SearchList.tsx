@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, memo, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSearch } from '../../hooks/useSearch';
 import { space } from '../../theme/tokens';
@@ -24,6 +24,16 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
+const DrawnRow = <Item,>({
+  item,
+  render,
+}: {
+  item: Item;
+  render: Props<Item>['renderItem'];
+}) => render(item);
+/** Scrolling and typing then draw only the rows that are new. */
+const SteadyRow = memo(DrawnRow) as typeof DrawnRow;
+
 /** A page that is one long list. It scrolls by itself, so it goes in `<Screen scroll={false}>`. */
 export function SearchList<Item extends { id: string }>({
   items,
@@ -48,9 +58,9 @@ export function SearchList<Item extends { id: string }>({
       {...scrolling}
       contentContainerStyle={[scrolling.contentContainerStyle, styles.rows]}
       data={matches}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => <SteadyRow item={item} render={renderItem} />}
       initialNumToRender={14}
-      windowSize={7}
+      windowSize={5}
       ListHeaderComponent={
         header || hasSearch ? (
           <Column gap="md">

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -17,6 +17,12 @@ interface Props extends TopBarProps {
   children: ReactNode;
 }
 
+/** A screen that was left stays as it was drawn, so that it does not slow the next one. */
+const WhileInView = memo(
+  ({ children }: { inView: boolean; children: ReactNode }) => children,
+  (_last, { inView }) => !inView,
+);
+
 export function Screen({
   scroll = true,
   fullWidth,
@@ -34,11 +40,13 @@ export function Screen({
     >
       <TopBar {...topBar} />
       {inView && <SyncBanner />}
-      {scroll ? (
-        <Page fullWidth={fullWidth}>{children}</Page>
-      ) : (
-        <PaddedContext value={false}>{children}</PaddedContext>
-      )}
+      <WhileInView inView={inView}>
+        {scroll ? (
+          <Page fullWidth={fullWidth}>{children}</Page>
+        ) : (
+          <PaddedContext value={false}>{children}</PaddedContext>
+        )}
+      </WhileInView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );

@@ -1,5 +1,6 @@
 import { weekdayName } from '@chalkweek/contract/phrases';
 import type { Slot } from '@chalkweek/contract/school';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours, radii, sizes, space } from '../../theme/tokens';
@@ -18,7 +19,7 @@ interface Props {
   compact?: boolean;
 }
 
-export const WeekHead = ({ days, compact }: Omit<Props, 'cellAt'>) => (
+export const WeekHead = memo(({ days, compact }: Omit<Props, 'cellAt'>) => (
   <View style={styles.row}>
     {days.map(({ weekday, note, isToday }) => (
       <View
@@ -36,7 +37,13 @@ export const WeekHead = ({ days, compact }: Omit<Props, 'cellAt'>) => (
       </View>
     ))}
   </View>
-);
+));
+
+const Break = memo(({ text }: { text: string }) => (
+  <Text variant="fine" muted centred numberOfLines={1}>
+    {text}
+  </Text>
+));
 
 /** A column for each day, to stand under a `WeekHead`. */
 export function WeekTable({ days, cellAt, compact = false }: Props) {
@@ -49,9 +56,7 @@ export function WeekTable({ days, cellAt, compact = false }: Props) {
 
   const renderSlot = (slot: Slot, column: number) =>
     slot.kind === 'break' ? (
-      <Text variant="fine" muted centred numberOfLines={1}>
-        {narrow ? slot.label : `${slot.label} · ${spanOf(slot)}`}
-      </Text>
+      <Break text={narrow ? slot.label : `${slot.label} · ${spanOf(slot)}`} />
     ) : (
       <TableCell
         dayName={dayNames[column]}

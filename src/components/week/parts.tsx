@@ -2,6 +2,7 @@ import { unique } from '@chalkweek/contract/collections';
 import type { Slot } from '@chalkweek/contract/school';
 import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { stylesByToken } from '../../theme/stylesByToken';
 import { colours, radii, surfaces, tones } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -25,18 +26,14 @@ export function CellFrame({
   style,
   children,
 }: FrameProps) {
-  const tone = cell.mark && tones[cell.mark.tone];
-  const ink = tone?.ink ?? colours.primary;
+  const { mark } = cell;
+  const { ink } = tones[mark?.tone ?? 'primary'];
   const look = [
     styles.frame,
     style,
     cell.lessons.length === 0 && styles.empty,
     (cell.unavailable || cell.dimmed) && styles.closed,
-    tone &&
-      !cell.mark?.untinted && {
-        backgroundColor: tone.wash,
-        borderColor: tone.tint,
-      },
+    mark && !mark.untinted && washes[mark.tone],
     cell.outlined && [
       styles.outlined,
       { borderColor: ink, boxShadow: `0 0 0 1px ${ink}` },
@@ -103,6 +100,11 @@ export const Flags = memo(
       </View>
     ) : null,
 );
+
+const washes = stylesByToken(tones, ({ wash, tint }) => ({
+  backgroundColor: wash,
+  borderColor: tint,
+}));
 
 const styles = StyleSheet.create({
   frame: { ...surfaces.card, pointerEvents: 'box-only' },

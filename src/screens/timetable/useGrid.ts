@@ -29,6 +29,7 @@ export function useGrid({ school, lessons }: Version) {
     () => indexTimetable(index, lessons),
     [index, lessons],
   );
+  const days = useMemo(() => daysOf(school), [school]);
   const owners = useMemo(() => ownersIn(school, view), [school, view]);
   const owner = owners.find(({ id }) => id === params.id) ?? owners.at(0);
   const shown = useMemo(
@@ -59,7 +60,7 @@ export function useGrid({ school, lessons }: Version) {
     index,
     names,
     timetable,
-    days: daysOf(school),
+    days,
     /** The day on show, where there is room for only one. */
     weekday,
     setWeekday,
