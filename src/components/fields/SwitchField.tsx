@@ -5,7 +5,7 @@ import { Text } from '../Text';
 import { type ControlProps, Field } from './Field';
 
 /** Except on iOS the thumb overhangs its track, where a white one would vanish. */
-const paint = (isOn?: boolean) =>
+const paint = (isOn?: boolean | null) =>
   Platform.OS === 'ios'
     ? { trackColor: { false: colours.outline, true: colours.primary } }
     : {
