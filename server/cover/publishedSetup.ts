@@ -1,9 +1,9 @@
 import type { LessonDetails } from '@chalkweek/contract/api/cover';
 import type { Timings } from '@chalkweek/contract/api/leave';
 import { byId } from '@chalkweek/contract/collections';
-import type { School, Subject } from '@chalkweek/contract/school';
+import type { Requirement, School, Subject } from '@chalkweek/contract/school';
 import { weekOf } from '@chalkweek/engine/schoolIndex';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { found } from '../http/refusal';
 import { type lessons, versions } from '../versions/tables';
@@ -32,7 +32,18 @@ export interface PublishedLesson {
   details: LessonDetails;
 }
 
-function essentialsOf(snapshot: School) {
+type Outline = Omit<School, 'teachers' | 'requirements'> & {
+  requirements: Pick<Requirement, 'id' | 'classId' | 'subjectId'>[];
+};
+
+/** A snapshot without its bulk, which is when teachers and requirements are unavailable. */
+const outline = sql<Outline | null>`
+  (${versions.snapshot} - 'teachers' - 'requirements') || jsonb_build_object('requirements', (
+    select coalesce(jsonb_agg(course), '[]')
+    from jsonb_to_recordset(${versions.snapshot} -> 'requirements')
+      as course (id text, "classId" text, "subjectId" text)))`;
+
+function essentialsOf(snapshot: Outline) {
   const classes = byId(snapshot.classes);
   const subjects = byId(snapshot.subjects);
   return {
@@ -56,9 +67,9 @@ export async function readSetups(
   db: Queryable,
   versionIds: string[],
 ): Promise<PublishedSetup[]> {
-  const { id, startDate, snapshot } = versions;
+  const { id, startDate } = versions;
   const rows = await db
-    .select({ id, startDate, snapshot })
+    .select({ id, startDate, snapshot: outline })
     .from(versions)
     .where(inArray(id, versionIds))
     .orderBy(startDate);
