@@ -23,13 +23,15 @@ const COURSES_KEPT = 100_000;
 const queries = preparedOnce(db => {
   const schoolId = sql.placeholder('schoolId');
   const teacherId = sql.placeholder('teacherId');
+  // Shown the list's length, PostgreSQL would plan the query anew each time.
+  const versionIds = sql`(select ${sql.placeholder('versionIds')}::uuid[])::uuid[]`;
   return {
     lessons: db
       .select()
       .from(lessons)
       .where(
         and(
-          sql`${lessons.versionId} = any(${sql.placeholder('versionIds')})`,
+          sql`${lessons.versionId} = any(${versionIds})`,
           eq(lessons.teacherId, teacherId),
         ),
       )
