@@ -5,7 +5,7 @@ import { found } from '../http/refusal';
 import { organisations, schools } from '../organisations/tables';
 import { memberships, users } from './tables';
 
-export const profileColumns = {
+const profileColumns = {
   id: users.id,
   email: users.email,
   displayName: users.displayName,

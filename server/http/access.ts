@@ -30,7 +30,7 @@ export const SCOPE_KEYS = [
   'membershipId',
   'lessonId',
 ] as const;
-export type ScopeKey = (typeof SCOPE_KEYS)[number];
+type ScopeKey = (typeof SCOPE_KEYS)[number];
 
 export type ScopedSchool = Pick<
   typeof schools.$inferSelect,

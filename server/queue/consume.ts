@@ -6,7 +6,7 @@ import type { Payloads, QueueName } from './queues';
 const POLL_MS = 200;
 const RETRY_MS = 1_000;
 
-export interface Consumer<Name extends QueueName> {
+interface Consumer<Name extends QueueName> {
   queue: Name;
   atOnce: number;
   handle(payload: Payloads[Name]): Promise<void>;

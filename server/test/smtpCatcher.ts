@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../mail/mailer';
 
-export type CaughtMail = Mail & { links: string[] };
+type CaughtMail = Mail & { links: string[] };
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startSmtpCatcher(port = 0) {
