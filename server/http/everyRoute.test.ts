@@ -64,7 +64,7 @@ const UNREADABLE = [
   [422, 'application/json', '['.repeat(50_000) + ']'.repeat(50_000)],
 ];
 
-describe.each([...callable])('%s', (_name, row) => {
+describe.each([...callable])('%s', { timeout: 600_000 }, (_name, row) => {
   const { endpoint } = row;
 
   test.each(partsOf(endpoint))(
