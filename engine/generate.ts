@@ -22,7 +22,7 @@ export interface GenerateOptions {
   start?: { mode: 'repair' | 'improve'; lessons: Lesson[] };
 }
 
-export interface GenerateHooks {
+interface GenerateHooks {
   isCancelled?(): boolean;
   /** Gets the first valid timetable at once, and then better ones. */
   onTimetable?(lessons: Lesson[]): void;
@@ -76,7 +76,7 @@ export function generate(
   let reported: Scored = { layout: board.save(), penalty: Infinity };
   let reportedAt = budget.spent;
   const report = () => onTimetable?.(lessonsOf(board.model, reported.layout));
-  peers?.send(reported);
+  peers?.send({ ...reported, temperature: Infinity });
   report();
   const onBatch = (best: Scored) => {
     if (best === reported || budget.spent < reportedAt + MS_BETWEEN_REPORTS)

@@ -1,7 +1,7 @@
 import { groupBy } from '@chalkweek/contract/collections';
 import type { Lesson } from '@chalkweek/contract/timetable';
 
-export interface MovedLesson {
+interface MovedLesson {
   /** Null for a lesson that is new, or that is gone. */
   from: Lesson | null;
   to: Lesson | null;

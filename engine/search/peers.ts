@@ -6,11 +6,15 @@ export interface Scored {
   penalty: number;
 }
 
+export interface Offer extends Scored {
+  temperature: number;
+}
+
 /** The other searches of the same school, on other threads. */
 export interface Peers {
-  send(timetable: Scored): void;
+  send(offer: Offer): void;
   /** What they have sent since the last call. */
-  receive(): Scored[];
+  receive(): Offer[];
 }
 
 export const lowestOf = (timetables: Scored[]): Scored =>

@@ -2,10 +2,8 @@ import type { School } from '@chalkweek/contract/school';
 import type { Lesson } from '@chalkweek/contract/timetable';
 import type { GenerateOptions, Outcome } from '@chalkweek/engine/generate';
 
-export interface ThreadTask extends Omit<GenerateOptions, 'seconds'> {
+export interface ThreadTask extends GenerateOptions {
   school: School;
-  /** A `Date.now()` value, so that starting the thread counts against the budget. */
-  endsAt: number;
   reportsProgress: boolean;
   /** Shared memory, since a searching thread reads no messages. Set to 1 to stop it. */
   stop: Int32Array;

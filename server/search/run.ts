@@ -18,7 +18,7 @@ export interface RunOptions extends GenerateOptions {
 /** Runs the generator in worker threads, off the caller's event loop. */
 export async function runGeneration(
   school: School,
-  { threads, signal, onTimetable, seconds, seed, ...options }: RunOptions,
+  { threads, signal, onTimetable, seed, ...options }: RunOptions,
 ): Promise<GenerationResult> {
   const stop = new Int32Array(new SharedArrayBuffer(4));
   const stopAll = () => Atomics.store(stop, 0, 1);
@@ -30,7 +30,6 @@ export async function runGeneration(
     ...options,
     school,
     stop,
-    endsAt: Date.now() + seconds * 1000,
     channelName: threads > 1 && !repaired ? randomUUID() : undefined,
     reportsProgress: !!onTimetable,
   };

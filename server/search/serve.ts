@@ -7,24 +7,19 @@ const send = (message: ThreadMessage) => parentPort?.postMessage(message);
 
 function serve({
   school,
-  endsAt,
   reportsProgress,
   stop,
   channelName,
   ...options
 }: ThreadTask) {
   const channel = channelName ? new BroadcastChannel(channelName) : undefined;
-  const outcome = generate(
-    school,
-    { ...options, seconds: (endsAt - Date.now()) / 1000 },
-    {
-      isCancelled: () => Atomics.load(stop, 0) === 1,
-      peers: channel && peersOn(channel),
-      onTimetable: reportsProgress
-        ? lessons => send({ type: 'timetable', lessons })
-        : undefined,
-    },
-  );
+  const outcome = generate(school, options, {
+    isCancelled: () => Atomics.load(stop, 0) === 1,
+    peers: channel && peersOn(channel),
+    onTimetable: reportsProgress
+      ? lessons => send({ type: 'timetable', lessons })
+      : undefined,
+  });
   channel?.close();
   send({ type: 'done', outcome });
 }

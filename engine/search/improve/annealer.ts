@@ -11,6 +11,8 @@ export const MOVES_PER_BATCH = 512;
 const MOVES_PER_RELAY = 24;
 const DRAWS_FOR_BLAME = 3;
 const PERIODS_PER_TICKET = 4;
+/** A batch stays among neighbouring meetings, so that their days stay in the processor's cache. */
+const TICKETS_PER_BATCH = 96;
 
 /** Moves a complete board about. The hotter it is, the worse a move it accepts. */
 export class Annealer {
@@ -19,6 +21,7 @@ export class Annealer {
   private readonly relay: Move;
   /** The meetings that can move. A large one seldom can, so it is listed more often. */
   private readonly tickets: Meeting[] = [];
+  private firstTicket = 0;
 
   constructor({ board, random }: Search) {
     const { meetings } = board.model;
@@ -56,12 +59,15 @@ export class Annealer {
       if (i % MOVES_PER_RELAY === 0) this.relay.attempt(meeting, temperature);
       else this.swap.attempt(meeting, temperature);
     }
+    this.firstTicket =
+      (this.firstTicket + TICKETS_PER_BATCH) % this.tickets.length;
   }
 
   private pickMeeting(): Meeting {
     const { board, ledger, random } = this.bench;
     for (let draws = 0; ; draws++) {
-      const meeting = random.pick(this.tickets);
+      const ticket = this.firstTicket + random.below(TICKETS_PER_BATCH);
+      const meeting = this.tickets[ticket % this.tickets.length];
       if (
         draws === DRAWS_FOR_BLAME ||
         ledger.blames(meeting, board.starts[meeting.index])

@@ -9,7 +9,9 @@ const COLD = 0.15;
 const HEAT_PER_PENALTY = 6;
 const WIDEST_COOLING = 150;
 const EXCHANGE_MS_PER_MEETING = 0.1;
-const LEAST_EXCHANGE_MS = 50;
+const LEAST_EXCHANGE_MS = 400;
+/** A colder board has a lower penalty without being any better. */
+const COLDEST_PEER = 0.85;
 
 /** Cools one timetable after another, and keeps the best that any has passed through. */
 export class Rounds {
@@ -52,29 +54,28 @@ export class Rounds {
     let annealer = new Annealer(search);
     let lowest = this.snapshot(annealer);
     for (let made = 0; made < moves && !this.areOver; made += MOVES_PER_BATCH) {
+      const progress = Math.max(made / moves, 1 - budget.left / time);
+      const temperature = hot / cooling ** progress;
+      for (const offer of peers?.receive() ?? []) {
+        if (
+          offer.penalty >= annealer.penalty ||
+          offer.temperature < COLDEST_PEER * temperature
+        )
+          continue;
+        returnTo(search, offer.layout);
+        annealer = new Annealer(search);
+      }
       if (peers && budget.spent >= nextExchange) {
-        annealer = this.exchange(annealer, peers);
+        peers.send({ ...this.snapshot(annealer), temperature });
         nextExchange = budget.spent + exchangeMs;
       }
-      const progress = Math.max(made / moves, 1 - budget.left / time);
-      annealer.runBatch(hot / cooling ** progress);
+      annealer.runBatch(temperature);
       if (annealer.penalty < lowest.penalty) lowest = this.snapshot(annealer);
       this.best = lowestOf([this.best, lowest]);
       this.isSettled = !annealer.canGain;
       this.onBatch(this.best);
     }
     return lowest;
-  }
-
-  private exchange(annealer: Annealer, peers: Peers): Annealer {
-    const own = this.snapshot(annealer);
-    const lowest = lowestOf([own, ...peers.receive()]);
-    if (lowest === own) {
-      peers.send(own);
-      return annealer;
-    }
-    returnTo(this.search, lowest.layout);
-    return new Annealer(this.search);
   }
 
   private snapshot({ penalty }: Annealer): Scored {
