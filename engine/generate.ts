@@ -10,7 +10,9 @@ import type { Peers, Scored } from './search/peers';
 import { closestRepair } from './search/repair/repair';
 import { beginSearch } from './search/search';
 
-const MS_BETWEEN_REPORTS = 400;
+const LEAST_MS_BETWEEN_REPORTS = 400;
+/** Whoever checks and stores each report must be able to keep up. */
+const MS_BETWEEN_REPORTS_PER_MEETING = 0.2;
 
 export interface GenerateOptions {
   seed: number;
@@ -73,14 +75,17 @@ export function generate(
   }
   if (until === 'first-valid') return solved();
 
+  const reportEvery = Math.max(
+    LEAST_MS_BETWEEN_REPORTS,
+    MS_BETWEEN_REPORTS_PER_MEETING * board.starts.length,
+  );
   let reported: Scored = { layout: board.save(), penalty: Infinity };
   let reportedAt = budget.spent;
   const report = () => onTimetable?.(lessonsOf(board.model, reported.layout));
   peers?.send({ ...reported, temperature: Infinity });
   report();
   const onBatch = (best: Scored) => {
-    if (best === reported || budget.spent < reportedAt + MS_BETWEEN_REPORTS)
-      return;
+    if (best === reported || budget.spent < reportedAt + reportEvery) return;
     reported = best;
     reportedAt = budget.spent;
     report();

@@ -31,7 +31,6 @@ export async function runGeneration(
     school,
     stop,
     channelName: threads > 1 && !repaired ? randomUUID() : undefined,
-    reportsProgress: !!onTimetable,
   };
   let leastPenalty = Infinity;
   const report = (lessons: Lesson[]) => {
@@ -42,9 +41,15 @@ export async function runGeneration(
   };
   const outcomes = await Promise.all(
     Array.from({ length: threads }, (_, thread) =>
-      runThread({ ...task, seed: seed + thread * 1000 }, report).finally(
-        stopAll,
-      ),
+      runThread(
+        {
+          ...task,
+          seed: seed + thread * 1000,
+          // The first thread takes over the others' gains, so it speaks for all.
+          reportsProgress: !!onTimetable && thread === 0,
+        },
+        report,
+      ).finally(stopAll),
     ),
   );
   return bestResult(school, outcomes, repaired);
