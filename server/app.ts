@@ -18,6 +18,9 @@ import type { Services } from './services';
 import { sharedStore } from './sessions/rateLimitStore';
 import { usesHttps } from './settings';
 
+/** A teacher's schedule is smaller, and would take longer to compress than to build. */
+const LEAST_BYTES_TO_COMPRESS = 16_384;
+
 async function refuseUnknownPath() {
   throw notFound();
 }
@@ -71,7 +74,10 @@ export function buildApp(
       directives: { upgradeInsecureRequests: usesHttps(settings) ? [] : null },
     },
   });
-  app.register(compress, { globalDecompression: false });
+  app.register(compress, {
+    globalDecompression: false,
+    threshold: LEAST_BYTES_TO_COMPRESS,
+  });
   app.register(serveApi, { prefix: '/api' });
   serveAppLinks(app);
   if (webRoot) serveWebApp(app, webRoot);
