@@ -2,6 +2,7 @@ import { login, refresh } from '@chalkweek/contract/api/auth';
 import { getHealth, getOpenApi } from '@chalkweek/contract/api/service';
 import { getVersion, listVersions } from '@chalkweek/contract/api/versions';
 import { sql } from 'drizzle-orm';
+import { plantedTimetable } from '@chalkweek/engine/test/plantedSchool';
 import { expect, test } from 'vitest';
 import { users } from './accounts/tables';
 import { createLog } from './log';
@@ -27,9 +28,10 @@ test('the OpenAPI document describes every route', async () => {
 });
 
 test('a poll that finds nothing new is an empty 304', async () => {
-  const { admin, draft, params } = await make.school();
+  const { school: setup, lessons } = plantedTimetable(1, 8);
+  const { admin, draft, params } = await make.school({ setup });
   const version = {
-    params: { versionId: await draft() },
+    params: { versionId: await draft(lessons) },
     headers: { 'accept-encoding': 'gzip' },
   };
   const first = await admin.send(getVersion, version);
